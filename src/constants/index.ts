@@ -1,0 +1,3 @@
+export * from './app-identity';
+export * from './discovery-types';
+export * from './durations';
