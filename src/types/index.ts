@@ -1,3 +1,4 @@
+export * from './language';
 export * from './navigation';
 export * from './phone-network';
 export * from './phone-system';

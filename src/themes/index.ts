@@ -1,0 +1,16 @@
+export { motion, radii, sizes, spacing, type SpacingStep } from './metrics';
+export { useNavigationTheme } from './navigation-theme';
+export { darkTheme, lightTheme, type StatusTone, type Theme } from './palettes';
+export { createThemedStyles } from './themed-styles';
+export {
+  getStaleTheme,
+  ThemeContext,
+  ThemeProvider,
+  useTheme,
+} from './ThemeProvider';
+export {
+  fonts,
+  MAX_BAR_FONT_SCALE,
+  typeScale,
+  type TextVariant,
+} from './typography';
