@@ -1,0 +1,57 @@
+import notifee, {
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import type { NotificationsAdapter } from '../../types';
+
+/** The `data` of a notification. `postedAt` tells apart two notifications with one id. */
+export function createPressData(url: string): Notification['data'] {
+  return { url, postedAt: String(Date.now()) };
+}
+
+/** Starts collecting taps at once, and holds the last one until there is a subscriber. */
+export function listenForPresses(): NotificationsAdapter['subscribeToPress'] {
+  const subscribers = new Set<(url: string) => void>();
+  let pendingUrl: string | null = null;
+  let lastPressKey: string | null = null;
+
+  function reportPress(notification: Notification | undefined) {
+    const url = notification?.data?.url;
+    const pressKey = `${notification?.id}@${notification?.data?.postedAt}`;
+    if (typeof url !== 'string' || pressKey === lastPressKey) {
+      return;
+    }
+    lastPressKey = pressKey;
+    pendingUrl = subscribers.size === 0 ? url : null;
+    subscribers.forEach(subscriber => subscriber(url));
+  }
+
+  async function handleEvent({ type, detail }: Event) {
+    if (type === EventType.PRESS) {
+      reportPress(detail.notification);
+    }
+  }
+
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(handleEvent);
+  // iOS queues the tap that launched the app as an event. Android may report it here as well.
+  if (Platform.OS === 'android') {
+    void notifee
+      .getInitialNotification()
+      .then(initial => reportPress(initial?.notification));
+  }
+
+  return onPress => {
+    subscribers.add(onPress);
+    const url = pendingUrl;
+    pendingUrl = null;
+    if (url !== null) {
+      onPress(url);
+    }
+    return () => {
+      subscribers.delete(onPress);
+    };
+  };
+}
