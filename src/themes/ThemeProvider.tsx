@@ -29,6 +29,9 @@ export function useTheme(): Theme {
   return useContext(ThemeContext);
 }
 
-export function getStaleTheme(theme: Theme): Theme {
-  return theme.isDark ? staleDarkTheme : staleLightTheme;
+export function getThemeVariant({ isDark }: Theme, isStale: boolean): Theme {
+  if (isStale) {
+    return isDark ? staleDarkTheme : staleLightTheme;
+  }
+  return isDark ? darkTheme : lightTheme;
 }

@@ -3,7 +3,7 @@ export { useNavigationTheme } from './navigation-theme';
 export { darkTheme, lightTheme, type StatusTone, type Theme } from './palettes';
 export { createThemedStyles } from './themed-styles';
 export {
-  getStaleTheme,
+  getThemeVariant,
   ThemeContext,
   ThemeProvider,
   useTheme,

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { Modal, Platform, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useTheme } from '../../themes';
+import { StaleContent } from '../layout/StaleContent';
+
+interface ModalLayerProps {
+  label: string;
+  scrim: 'dialogScrim' | 'sheetScrim';
+  /** From 0 (hidden) to 1 (shown). */
+  progress: SharedValue<number>;
+  /** Called for Android's back button and VoiceOver's escape gesture. */
+  onRequestClose: () => void;
+  children: ReactNode;
+}
+
+/** The scrim and keyboard-safe area under `Dialog` and `Sheet`. */
+export function ModalLayer({
+  label,
+  scrim,
+  progress,
+  onRequestClose,
+  children,
+}: ModalLayerProps) {
+  const backgroundColor = useTheme().colors[scrim];
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const content = (
+    <GestureHandlerRootView>
+      <View
+        style={styles.fill}
+        collapsable={false}
+        onAccessibilityEscape={onRequestClose}
+      >
+        <Animated.View
+          style={[StyleSheet.absoluteFill, { backgroundColor }, fadeStyle]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <StaleContent isStale={false}>{children}</StaleContent>
+        </KeyboardAvoidingView>
+      </View>
+    </GestureHandlerRootView>
+  );
+
+  // UIKit refuses to present a Modal while a sibling is presented or dismissing.
+  // A window overlay is a plain view, so layers can follow and cover one another.
+  if (Platform.OS === 'ios') {
+    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onRequestClose}
+    >
+      {content}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

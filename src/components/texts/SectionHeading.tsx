@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../themes';
+import { Row } from '../layout/Row';
+import { Text } from './Text';
+
+interface SectionHeadingProps {
+  title: string;
+  trailing?: ReactNode;
+}
+
+export function SectionHeading({ title, trailing }: SectionHeadingProps) {
+  return (
+    <View style={styles.heading}>
+      <Row justify="space-between">
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        {trailing}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { fonts, typeScale, useTheme, type TextVariant } from '../../themes';
+import { getToneColor, type TextTone } from './text-tone';
+
+export interface TextProps extends Pick<
+  NativeTextProps,
+  | 'aria-label'
+  | 'aria-live'
+  | 'ellipsizeMode'
+  | 'maxFontSizeMultiplier'
+  | 'numberOfLines'
+  | 'selectable'
+> {
+  variant?: TextVariant;
+  tone?: TextTone;
+  /** Overrides the variant's font. */
+  font?: keyof typeof fonts;
+  align?: 'center' | 'right';
+  role?: 'heading' | 'alert' | 'status';
+  children?: ReactNode;
+}
+
+export function Text({
+  variant = 'default',
+  tone = 'primary',
+  font,
+  align,
+  ...textProps
+}: TextProps) {
+  const theme = useTheme();
+  const variantStyle = typeScale[variant];
+  const style = {
+    ...variantStyle,
+    color: getToneColor(theme, tone),
+    flexShrink: 1,
+    fontFamily: font ? fonts[font] : variantStyle.fontFamily,
+    textAlign: align,
+  };
+  return <NativeText {...textProps} style={style} />;
+}
