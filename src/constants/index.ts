@@ -1,3 +1,5 @@
 export * from './app-identity';
+export * from './desktop-limits';
+export * from './desktop-protocol';
 export * from './discovery-types';
 export * from './durations';

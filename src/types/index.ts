@@ -1,3 +1,6 @@
+export * from './command';
+export * from './desktop';
+export * from './failure';
 export * from './language';
 export * from './navigation';
 export * from './phone-network';

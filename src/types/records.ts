@@ -117,6 +117,9 @@ export interface TimelineEntry {
 export type DesktopPermission =
   'incidents' | 'power' | 'approvals' | 'ai' | 'shell';
 
+/** `revoked`: the desktop forgot this phone. `keyMissing`: the keychain lost the device key. */
+export type PairingLoss = 'revoked' | 'keyMissing';
+
 export interface PairedHost {
   id: string;
   name: string;
@@ -128,4 +131,5 @@ export interface PairedHost {
   permissions: string[];
   pairedAt: IsoTime;
   lastSeenAt: IsoTime | null;
+  pairingLoss: PairingLoss | null;
 }

@@ -1,0 +1,3 @@
+import type { StartListener } from '../store/store-types';
+
+export const startRecoveryListener: StartListener = () => [];

@@ -1,0 +1,89 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import type { Command, CommandOutcome, CommandRecord } from '../../types';
+import type { SliceStorage } from '../store/slice-storage';
+import { isHostDataReset } from './pairings-slice';
+import { startupChanged } from './session-slice';
+
+// More than one night on call produces.
+const MAX_COMMAND_RECORDS = 50;
+
+interface CommandsState {
+  /** Newest first. A record is only ever used to ask about a command, never to send it. */
+  records: CommandRecord[];
+}
+
+function hasStringField(value: unknown, name: string): boolean {
+  return v.is(v.object({ [name]: v.string() }), value);
+}
+
+export const commandsStorage: SliceStorage<CommandsState> = {
+  key: 'commands',
+  version: 1,
+  isDisposable: true,
+  schema: v.object({
+    records: v.array(
+      v.object({
+        id: v.string(),
+        command: v.custom<Command>(value => hasStringField(value, 'kind')),
+        confirmedAtMs: v.number(),
+        epoch: v.nullable(v.string()),
+        outcome: v.nullable(
+          v.custom<CommandOutcome>(value => hasStringField(value, 'status')),
+        ),
+        isDismissed: v.boolean(),
+      }),
+    ),
+  }),
+};
+
+const initialState: CommandsState = { records: [] };
+
+function findRecord(state: CommandsState, id: string) {
+  return state.records.find(record => record.id === id);
+}
+
+export const commandsSlice = createSlice({
+  name: 'commands',
+  initialState,
+  reducers: {
+    commandRecorded(state, action: PayloadAction<CommandRecord>) {
+      state.records = [action.payload, ...state.records].slice(
+        0,
+        MAX_COMMAND_RECORDS,
+      );
+    },
+    commandSettled(
+      state,
+      action: PayloadAction<{ id: string; outcome: CommandOutcome }>,
+    ) {
+      const record = findRecord(state, action.payload.id);
+      if (record) {
+        record.outcome = action.payload.outcome;
+        record.isDismissed = false;
+      }
+    },
+    commandNoticeDismissed(state, action: PayloadAction<{ id: string }>) {
+      const record = findRecord(state, action.payload.id);
+      if (record) {
+        record.isDismissed = true;
+      }
+    },
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(startupChanged, state => {
+        // A delivery that the previous process did not finish.
+        for (const record of state.records) {
+          record.outcome ??= { status: 'unknown', failure: null };
+        }
+      })
+      .addMatcher(isHostDataReset, (state, action) => {
+        state.records = state.records.filter(
+          record => record.command.hostId !== action.payload.hostId,
+        );
+      }),
+});
+
+export const { commandRecorded, commandSettled, commandNoticeDismissed } =
+  commandsSlice.actions;

@@ -1,0 +1,22 @@
+import { createSlice } from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import type { SliceStorage } from '../store/slice-storage';
+
+const stateSchema = v.object({});
+
+type State = v.InferOutput<typeof stateSchema>;
+
+export const recoveriesStorage: SliceStorage<State> = {
+  key: 'recoveries',
+  version: 1,
+  isDisposable: true,
+  schema: stateSchema,
+};
+
+const initialState: State = {};
+
+export const recoveriesSlice = createSlice({
+  name: 'recoveries',
+  initialState,
+  reducers: {},
+});

@@ -1,0 +1,85 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { MINUTE_MS } from '../../constants';
+import type { LifecycleState, NetworkSnapshot } from '../../types';
+
+const LOCK_TIMEOUT_MS = 5 * MINUTE_MS;
+
+export interface ClockReading {
+  nowMs: number;
+  elapsedMs: number;
+}
+
+interface SessionState {
+  /** Nothing is written to storage, and no screen is mounted, before `ready`. */
+  startup: 'loading' | 'failed' | 'ready';
+  hasUnsavedChanges: boolean;
+  lifecycle: LifecycleState;
+  backgroundedAtElapsedMs: number | null;
+  /** The app is locked while App Lock is on and this is false. */
+  isAuthenticated: boolean;
+  /** Rises each time authentication expires, so a command can detect a lock in between. */
+  lockCount: number;
+  clock: ClockReading;
+  network: NetworkSnapshot | null;
+}
+
+const initialState: SessionState = {
+  startup: 'loading',
+  hasUnsavedChanges: false,
+  lifecycle: 'background',
+  backgroundedAtElapsedMs: null,
+  isAuthenticated: false,
+  lockCount: 0,
+  clock: { nowMs: 0, elapsedMs: 0 },
+  network: null,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    startupChanged(state, action: PayloadAction<SessionState['startup']>) {
+      state.startup = action.payload;
+    },
+    unsavedChangesReported(state, action: PayloadAction<boolean>) {
+      state.hasUnsavedChanges = action.payload;
+    },
+    /** Carries the time, so that no render sees the foreground with an outdated lock or clock. */
+    lifecycleChanged(
+      state,
+      action: PayloadAction<{ lifecycle: LifecycleState; clock: ClockReading }>,
+    ) {
+      const { lifecycle, clock } = action.payload;
+      const backgroundedAt = state.backgroundedAtElapsedMs;
+      if (
+        backgroundedAt !== null &&
+        clock.elapsedMs - backgroundedAt >= LOCK_TIMEOUT_MS
+      ) {
+        state.isAuthenticated = false;
+        state.lockCount += 1;
+      }
+      state.backgroundedAtElapsedMs =
+        lifecycle === 'background' ? (backgroundedAt ?? clock.elapsedMs) : null;
+      state.lifecycle = lifecycle;
+      state.clock = clock;
+    },
+    userAuthenticated(state) {
+      state.isAuthenticated = true;
+    },
+    clockTicked(state, action: PayloadAction<ClockReading>) {
+      state.clock = action.payload;
+    },
+    networkRead(state, action: PayloadAction<NetworkSnapshot>) {
+      state.network = action.payload;
+    },
+  },
+});
+
+export const {
+  startupChanged,
+  unsavedChangesReported,
+  lifecycleChanged,
+  userAuthenticated,
+  clockTicked,
+  networkRead,
+} = sessionSlice.actions;

@@ -1,0 +1,143 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { deliverCommand, type CommandResult } from '../../services';
+import type {
+  Command,
+  CommandOutcome,
+  CommandRecord,
+  Failure,
+} from '../../types';
+import { matchesRequiredName } from '../../utils';
+import { commandRecorded, commandSettled } from '../reducers/commands-slice';
+import {
+  confirmationClosed,
+  confirmationOpened,
+} from '../reducers/confirmation-slice';
+import {
+  selectCommandRefusal,
+  selectCommandRule,
+  selectIsCommandRunning,
+  selectPendingCommand,
+} from '../selectors/command-selectors';
+import {
+  selectCache,
+  selectHost,
+  selectIsPairingActive,
+} from '../selectors/desktop-selectors';
+import {
+  selectHasLockedSince,
+  selectIsLocked,
+} from '../selectors/session-selectors';
+import type { Thunk } from '../store/store-types';
+import { applyChange } from './change-thunks';
+import { tickClock } from './phone-thunks';
+import { refreshDesktop } from './refresh-thunks';
+
+const COMMAND_ID_BYTES = 16;
+
+/** The only sender of commands. Not exported, so nothing can skip a confirmation. */
+function sendCommand(
+  command: Command,
+  typedName: string,
+): Thunk<Promise<CommandOutcome | null>> {
+  return async (
+    dispatch,
+    getState,
+    { phone, clients, persistence, eventLog },
+  ) => {
+    const host = selectHost(getState(), command.hostId);
+    if (!host || selectIsCommandRunning(getState(), command)) {
+      return null;
+    }
+    const { lockCount } = getState().session;
+    const record: CommandRecord = {
+      id: bytesToHex(phone.device.getRandomBytes(COMMAND_ID_BYTES)),
+      command,
+      confirmedAtMs: dispatch(tickClock()).nowMs,
+      epoch: selectCache(getState(), host.id).epoch,
+      outcome: null,
+      isDismissed: false,
+    };
+
+    const getRefusal = (): Failure | null => {
+      const state = getState();
+      if (!selectIsPairingActive(state, host)) {
+        return 'revoked';
+      }
+      if (selectHasLockedSince(state, lockCount)) {
+        return 'locked';
+      }
+      if (selectCache(state, host.id).epoch !== record.epoch) {
+        return 'conflict';
+      }
+      const isNameConfirmed = matchesRequiredName(
+        selectCommandRule(state, command),
+        typedName,
+      );
+      return (
+        selectCommandRefusal(state, command) ??
+        (isNameConfirmed ? null : 'nameMismatch')
+      );
+    };
+
+    dispatch(commandRecorded(record));
+    // Stored first, so that a restart can ask about the command.
+    await persistence.flush();
+    const refusal = getRefusal();
+    const { outcome, envelope }: CommandResult = refusal
+      ? { outcome: { status: 'notSent', failure: refusal } }
+      : await deliverCommand({
+          client: clients.getClient(host),
+          clock: phone.clock,
+          record,
+          rule: selectCommandRule(getState(), command),
+          getRefusal,
+        });
+
+    if (envelope) {
+      dispatch(applyChange(host, envelope));
+    } else {
+      eventLog.recordFailure('commandFailed', outcome.failure);
+      phone.haptics.play('error');
+      void dispatch(refreshDesktop(host.id));
+    }
+    dispatch(commandSettled({ id: record.id, outcome }));
+    return outcome;
+  };
+}
+
+/** Opens the dialog and resolves null, or sends a command that needs no confirmation. */
+export function requestCommand(
+  command: Command,
+): Thunk<Promise<CommandOutcome | null>> {
+  return async (dispatch, getState) => {
+    const state = getState();
+    if (!selectCommandRule(state, command).needsConfirmation) {
+      return dispatch(sendCommand(command, ''));
+    }
+    if (
+      !selectIsLocked(state) &&
+      !selectPendingCommand(state) &&
+      !selectIsCommandRunning(state, command)
+    ) {
+      dispatch(
+        confirmationOpened({ command, lockCount: state.session.lockCount }),
+      );
+    }
+    return null;
+  };
+}
+
+/** Sends the command in the dialog. The dialog closes first, so a second tap finds nothing. */
+export function confirmCommand(
+  typedName = '',
+): Thunk<Promise<CommandOutcome | null>> {
+  return async (dispatch, getState, { phone }) => {
+    const command = selectPendingCommand(getState());
+    dispatch(confirmationClosed());
+    if (!command) {
+      return null;
+    }
+    phone.haptics.play('success');
+    return dispatch(sendCommand(command, typedName));
+  };
+}

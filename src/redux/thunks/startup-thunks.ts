@@ -1,0 +1,75 @@
+import {
+  listDeviceKeyIds,
+  loadDeviceKey,
+  removeDeviceKey,
+} from '../../services';
+import { getFailure } from '../../utils';
+import { pairingLost } from '../reducers/pairings-slice';
+import { startupChanged } from '../reducers/session-slice';
+import { selectHosts } from '../selectors/desktop-selectors';
+import { selectIsReady } from '../selectors/session-selectors';
+import type { Thunk } from '../store/store-types';
+import { tickClock } from './phone-thunks';
+
+/** Marks pairings whose key is gone, and removes keys whose pairing is gone. */
+function reconcileDeviceKeys(): Thunk<Promise<void>> {
+  return async (dispatch, getState, { phone, eventLog }) => {
+    const hosts = selectHosts(getState());
+    for (const host of hosts) {
+      await loadDeviceKey(phone.secrets, host.deviceKeyId).catch(error => {
+        if (getFailure(error) === 'keyMissing' && !host.pairingLoss) {
+          dispatch(pairingLost({ hostId: host.id, loss: 'keyMissing' }));
+        }
+      });
+    }
+    try {
+      for (const keyId of await listDeviceKeyIds(phone.secrets)) {
+        if (!hosts.some(host => host.deviceKeyId === keyId)) {
+          await removeDeviceKey(phone.secrets, keyId);
+        }
+      }
+    } catch (error) {
+      eventLog.recordError('keychainFailed', error);
+    }
+  };
+}
+
+/** Resolves once startup is `ready` or `failed`. After a failure, a new call retries. */
+export function loadStoredState(): Thunk<Promise<void>> {
+  return (dispatch, getState, { persistence, eventLog, runSerially }) =>
+    runSerially('startup', async () => {
+      if (selectIsReady(getState())) {
+        return;
+      }
+      try {
+        await persistence.load();
+      } catch (error) {
+        eventLog.recordError('startupFailed', error);
+        dispatch(startupChanged('failed'));
+        return;
+      }
+      await dispatch(reconcileDeviceKeys());
+      dispatch(tickClock());
+      dispatch(startupChanged('ready'));
+    });
+}
+
+/** After a failed startup: deletes the store and every secret, and starts as a new install. */
+export function eraseStoredState(): Thunk<Promise<void>> {
+  return async (dispatch, getState, { phone, eventLog }) => {
+    if (getState().session.startup !== 'failed') {
+      return;
+    }
+    try {
+      phone.storage.erase();
+    } catch (error) {
+      eventLog.recordError('storageWriteFailed', error);
+    }
+    await dispatch(loadStoredState());
+  };
+}
+
+/** Resolves whether every change is stored. */
+export function flushStorage(): Thunk<Promise<boolean>> {
+  return (_dispatch, _getState, { persistence }) => persistence.flush();
+}

@@ -1,0 +1,87 @@
+import * as v from 'valibot';
+import { hasSameItems } from '../arrays';
+
+type Fields = Record<string, unknown>;
+
+export type FieldSchemas<Row> = {
+  [Field in keyof Row]: v.GenericSchema<unknown, Row[Field]>;
+};
+
+/**
+ * Returns null when `input` is not an object or a field without a fallback is invalid.
+ *
+ * `template` is any row that this parser returned. Only the fields that differ from it are
+ * validated, and it is returned itself when none does, so unchanged rows keep their identity.
+ */
+export type RowParser<Row> = (input: unknown, template?: Row) => Row | null;
+
+function hasSameArrayItems(left: unknown, right: unknown): boolean {
+  return (
+    Array.isArray(left) && Array.isArray(right) && hasSameItems(left, right)
+  );
+}
+
+export function createRowParser<Row extends object>(
+  schemas: FieldSchemas<Row>,
+): RowParser<Row> {
+  const fieldNames = Object.keys(schemas) as (keyof Row & string)[];
+  const blankRow = Object.fromEntries(
+    fieldNames.map(name => [name, undefined]),
+  );
+
+  return (input, template) => {
+    if (typeof input !== 'object' || input === null) {
+      return null;
+    }
+    const knownFields = (template ?? blankRow) as Fields;
+    let row = knownFields;
+    // An indexed loop: this runs for every field of every row, and iterators are slow without a JIT.
+    for (let index = 0; index < fieldNames.length; index++) {
+      const name = fieldNames[index]!;
+      const value = (input as Fields)[name] ?? null;
+      const knownValue = knownFields[name];
+      if (value === knownValue || hasSameArrayItems(value, knownValue)) {
+        continue;
+      }
+      const { success, output } = v.safeParse(schemas[name], value);
+      if (!success) {
+        return null;
+      }
+      if (output !== knownValue && !hasSameArrayItems(output, knownValue)) {
+        row = row === knownFields ? { ...knownFields } : row;
+        row[name] = output;
+      }
+    }
+    return row as Row;
+  };
+}
+
+export function parseRows<Row>(
+  inputs: readonly unknown[],
+  parseRow: RowParser<Row>,
+): Row[] {
+  return inputs.flatMap(input => parseRow(input) ?? []);
+}
+
+/**
+ * Validates `inputs` in order, by id. A row equal to the one in `heldRows` is that same object;
+ * an invalid row is skipped, and the last of two with one id wins.
+ */
+export function parseRowsById<Row extends { id: string }>(
+  inputs: readonly unknown[],
+  parseRow: RowParser<Row>,
+  heldRows: ReadonlyMap<unknown, Row>,
+): Map<string, Row> {
+  const rows = new Map<string, Row>();
+  let previousRow: Row | undefined;
+  inputs.forEach(input => {
+    // A new row shares most field values with its predecessor.
+    const template = heldRows.get((input as Fields | null)?.id) ?? previousRow;
+    const row = parseRow(input, template);
+    if (row) {
+      rows.set(row.id, row);
+      previousRow = row;
+    }
+  });
+  return rows;
+}
