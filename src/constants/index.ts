@@ -3,3 +3,4 @@ export * from './desktop-limits';
 export * from './desktop-protocol';
 export * from './discovery-types';
 export * from './durations';
+export * from './shell-limits';

@@ -4,5 +4,7 @@ export * from './desktop/device-key-service';
 export * from './desktop/live-feed-service';
 export * from './diagnostics/event-log-service';
 export * from './pairing/pairing-service';
+export * from './shell/shell-engine-service';
+export * from './shell/shell-secret-service';
 export * from './storage/document-service';
 export * from './storage/encrypted-store-service';
