@@ -9,10 +9,25 @@ const UNTRANSPILED_PACKAGES = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'nitro-core',
 ];
 
 function ignoreAllExcept(packageNames) {
   return [`/node_modules/(?!(${packageNames.join('|')})/)`];
+}
+
+/** Runs test/native with the files and the `Platform` that Metro selects for `platform`. */
+function createNativeProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+    roots: ['<rootDir>/test/native'],
+    testMatch: ['**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/test/native/support/set-up-runtime.ts'],
+    clearMocks: true,
+    transformIgnorePatterns: ignoreAllExcept(UNTRANSPILED_PACKAGES),
+  };
 }
 
 module.exports = {
@@ -28,12 +43,7 @@ module.exports = {
       },
       transformIgnorePatterns: ignoreAllExcept(ESM_ONLY_PACKAGES),
     },
-    {
-      displayName: 'react-native',
-      preset: '@react-native/jest-preset',
-      roots: ['<rootDir>/test/native'],
-      testMatch: ['**/*.test.ts?(x)'],
-      transformIgnorePatterns: ignoreAllExcept(UNTRANSPILED_PACKAGES),
-    },
+    createNativeProject('ios'),
+    createNativeProject('android'),
   ],
 };

@@ -5,16 +5,17 @@ import type { StorageAdapter } from '../../types';
 const STORE_ID = 'lanward';
 
 /**
- * `existsMMKV` and `deleteMMKV` take no path, so `prepareStorageDirectory` must return MMKV's
- * default directory: `mmkv` under Documents (iOS) or under `filesDir` (Android).
+ * The store stays in MMKV's default directory, because `existsMMKV` and `deleteMMKV` look nowhere
+ * else. `prepareStorageDirectory` must exclude that directory from backups: `mmkv` under
+ * Documents (iOS) or under `filesDir` (Android).
  */
 export const storageAdapter: StorageAdapter = {
   exists: () => existsMMKV(STORE_ID),
 
   open(encryptionKey) {
+    LanwardNative.prepareStorageDirectory();
     const mmkv = createMMKV({
       id: STORE_ID,
-      path: LanwardNative.prepareStorageDirectory(),
       encryptionKey,
       encryptionType: 'AES-256',
       // By default, one checksum or length error discards the whole store.

@@ -8,7 +8,7 @@ const FAILURE_PATTERNS: ReadonlyArray<readonly [TcpFailure, RegExp]> = [
   ['refused', /ECONNREFUSED|Connection refused/],
   [
     'noRoute',
-    /EHOSTUNREACH|ENETUNREACH|No route to host|Network is unreachable|Host is down/,
+    /EHOSTUNREACH|ENETUNREACH|Host unreachable|No route to host|Network is unreachable|Host is down/,
   ],
   ['unknownHost', /Unable to resolve host|nodename nor servname/],
   ['timeout', /after \d+ms$|timed out/],
