@@ -14,7 +14,7 @@ import {
   type NewIncident,
 } from './incidents';
 import { publishChanges } from './live-feed';
-import { markStoppedProbes } from './monitor';
+import { checkNodes, markStoppedProbes, runCheckRound } from './monitor';
 import type { DesktopFaults } from './options';
 import { removeDevice } from './pairing';
 import { writeLog, type DesktopState } from './state';
@@ -63,6 +63,9 @@ export function createEventControls(state: DesktopState) {
       if (state.faults.allProbesStopped && !previousFaults.allProbesStopped) {
         markStoppedProbes(state, store.getRows('nodes'));
       }
+      if (!state.faults.allProbesStopped && previousFaults.allProbesStopped) {
+        void runCheckRound(state);
+      }
     },
     setProbeStopped(nodeId: string, isStopped: boolean): void {
       const node = store.getRow('nodes', nodeId);
@@ -74,6 +77,7 @@ export function createEventControls(state: DesktopState) {
         markStoppedProbes(state, [node]);
       } else {
         state.stoppedProbeNodeIds.delete(nodeId);
+        void checkNodes(state, [node]);
       }
     },
     /** Sets the routes on which the default probe finds the node in later checks. */

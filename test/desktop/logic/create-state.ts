@@ -75,6 +75,7 @@ export function createState(options: DesktopOptions): DesktopState {
     nextCallTimesByIncidentId: new Map(),
     suppressedAlertsByIncidentId: new Map(),
     nextAllClearAt: options.firstAllClearAt ?? now() + DAY_MS,
+    switchCountsByTargetId: new Map(),
     aiProvider: options.aiProvider ?? 'Northlight AI',
     proposedStepsByMessageId: new Map(),
     log: [],

@@ -23,6 +23,10 @@ function setTargetPower(
 ): void {
   const target = state.store.getRow('power', targetId);
   if (target) {
+    state.switchCountsByTargetId.set(
+      targetId,
+      (state.switchCountsByTargetId.get(targetId) ?? 0) + 1,
+    );
     state.store.updateRow('power', targetId, { state: isOn ? 'on' : 'off' });
     target.protectsNodeIds.forEach(nodeId =>
       state.options.equipment?.setNodePower?.(nodeId, isOn),
@@ -30,14 +34,18 @@ function setTargetPower(
   }
 }
 
-function cyclePower(
-  state: DesktopState,
-  setPower: (isOn: boolean) => void,
-): void {
-  setPower(false);
-  scheduleTask(state, state.options.cycleOffMs ?? CYCLE_OFF_MS, () =>
-    setPower(true),
-  );
+function schedulePowerOn(state: DesktopState, powerOn: () => void): void {
+  scheduleTask(state, state.options.cycleOffMs ?? CYCLE_OFF_MS, powerOn);
+}
+
+function cycleTarget(state: DesktopState, targetId: string): void {
+  setTargetPower(state, targetId, false);
+  const switchCount = state.switchCountsByTargetId.get(targetId);
+  schedulePowerOn(state, () => {
+    if (state.switchCountsByTargetId.get(targetId) === switchCount) {
+      setTargetPower(state, targetId, true);
+    }
+  });
 }
 
 export function switchTarget(
@@ -51,7 +59,7 @@ export function switchTarget(
   appendHistory(state.powerEvents, { action, targetId: target.id });
   writeLog(state, `Power ${action}: ${target.name}`);
   if (action === 'cycle') {
-    cyclePower(state, isOn => setTargetPower(state, target.id, isOn));
+    cycleTarget(state, target.id);
   } else {
     setTargetPower(state, target.id, action === 'on');
   }
@@ -79,9 +87,11 @@ export function powerCycleNode(state: DesktopState, node: WireNode): void {
       target =>
         target.kind !== 'ups' && target.protectsNodeIds.includes(node.id),
     );
-  cyclePower(state, isOn =>
-    outlet
-      ? setTargetPower(state, outlet.id, isOn)
-      : state.options.equipment?.setNodePower?.(node.id, isOn),
-  );
+  if (outlet) {
+    cycleTarget(state, outlet.id);
+    return;
+  }
+  const { equipment } = state.options;
+  equipment?.setNodePower?.(node.id, false);
+  schedulePowerOn(state, () => equipment?.setNodePower?.(node.id, true));
 }

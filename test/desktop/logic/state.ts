@@ -117,6 +117,9 @@ export interface DesktopState {
   readonly suppressedAlertsByIncidentId: Map<string, string>;
   nextAllClearAt: number;
 
+  /** Lets a later switch of an outlet cancel the second half of a cycle. */
+  readonly switchCountsByTargetId: Map<string, number>;
+
   aiProvider: string;
   readonly proposedStepsByMessageId: Map<string, ProposedStep>;
 
@@ -138,7 +141,8 @@ export function appendHistory<Entry>(history: Entry[], entry: Entry): void {
 }
 
 export function writeLog(state: DesktopState, text: string): void {
-  const entry = { at: getIsoNow(state), text };
+  // A device name is client input, and the log is printed to a terminal.
+  const entry = { at: getIsoNow(state), text: text.replace(/\p{Cc}/gu, ' ') };
   appendHistory(state.log, entry);
   state.logListeners.forEach(listener => listener(entry));
 }

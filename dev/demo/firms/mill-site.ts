@@ -1,0 +1,96 @@
+import type { SiteDefinition } from './firm';
+
+export const MILL_SITE: SiteDefinition = {
+  id: 'mill',
+  name: 'Mill Street',
+  kind: 'site',
+  wifiName: 'Mill Street',
+  subnetPrefix: '192.168.20',
+  latencyMs: 8,
+  nodes: [
+    {
+      name: 'mill-gw',
+      role: 'gateway',
+      hostOctet: 1,
+      meshAddress: '100.84.11.1',
+    },
+    {
+      name: 'mill-switch',
+      role: 'networkDevice',
+      hostOctet: 2,
+      parent: 'mill-gw',
+    },
+    {
+      name: 'mill-ap-ground',
+      role: 'networkDevice',
+      hostOctet: 3,
+      parent: 'mill-switch',
+    },
+    {
+      name: 'mill-ap-loft',
+      role: 'networkDevice',
+      hostOctet: 4,
+      parent: 'mill-switch',
+    },
+    {
+      name: 'mill-nas',
+      role: 'nas',
+      hostOctet: 10,
+      parent: 'mill-switch',
+      meshAddress: '100.84.11.10',
+      condition: 'warning',
+    },
+    {
+      name: 'mill-backup',
+      role: 'linuxServer',
+      hostOctet: 11,
+      parent: 'mill-switch',
+      meshAddress: '100.84.11.11',
+      condition: 'lanUnreachable',
+    },
+    { name: 'mill-edit-1', role: 'mac', hostOctet: 21, parent: 'mill-switch' },
+    { name: 'mill-edit-2', role: 'mac', hostOctet: 22, parent: 'mill-switch' },
+    {
+      name: 'mill-phones',
+      role: 'webService',
+      hostOctet: 30,
+      parent: 'mill-switch',
+    },
+    {
+      name: 'mill-printer',
+      role: 'printer',
+      hostOctet: 50,
+      parent: 'mill-switch',
+    },
+    {
+      name: 'mill-yard-cam',
+      role: 'camera',
+      hostOctet: 51,
+      parent: 'mill-switch',
+    },
+  ],
+  power: [
+    {
+      id: 'mill-ups',
+      kind: 'ups',
+      name: 'Cupboard UPS',
+      protectsNodeIds: ['mill-gw', 'mill-switch', 'mill-nas'],
+      batteryPct: 96,
+      runtimeMin: 22,
+    },
+    {
+      id: 'mill-nas-plug',
+      kind: 'plug',
+      name: 'NAS plug',
+      protectsNodeIds: ['mill-nas'],
+      controllerNodeId: 'mill-ap-ground',
+    },
+    {
+      id: 'mill-router-plug',
+      kind: 'plug',
+      name: 'Router plug',
+      protectsNodeIds: ['mill-gw'],
+      controllerNodeId: 'mill-ap-ground',
+    },
+  ],
+};

@@ -1,0 +1,6 @@
+export type {
+  AddressResolution,
+  DemoSite,
+  PhoneLocation,
+} from './demo-network';
+export { startDemo, type Demo, type DemoOptions } from './start-demo';
