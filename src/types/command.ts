@@ -32,11 +32,13 @@ export interface CommandRecord {
   /** The `commandId` on the wire. */
   id: string;
   command: Command;
+  /** The name of the node, incident or other target, which may have left the cache since. */
+  subjectName: string;
   confirmedAtMs: number;
   /** The desktop's epoch at the confirmation. */
   epoch: string | null;
   /** Null while the command is being delivered. */
   outcome: CommandOutcome | null;
-  /** Whether the user has closed the notice of this outcome. */
-  isDismissed: boolean;
+  /** Whether the outcome is still to be shown to the user. */
+  hasNotice: boolean;
 }

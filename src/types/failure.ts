@@ -1,4 +1,4 @@
-/** Why a desktop call failed or a command was refused. `describeFailure` has the wording. */
+/** Why a desktop call failed or a command was refused. The `failure` translations have the wording. */
 export type Failure =
   | 'unreachable'
   | 'pinMismatch'

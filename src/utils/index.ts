@@ -1,6 +1,8 @@
+export * from './app-links';
 export * from './arrays';
 export * from './async';
 export * from './commands/command-rules';
+export * from './commands/command-subject';
 export * from './desktop/cache-merge';
 export * from './desktop/desktop-address';
 export * from './desktop/desktop-error';
@@ -16,4 +18,6 @@ export * from './node-status';
 export * from './pin-mismatch-error';
 export * from './row-index';
 export * from './serial-runner';
+export * from './text-folding';
+export * from './topology';
 export * from './url-encoding';

@@ -26,12 +26,13 @@ export const commandsStorage: SliceStorage<CommandsState> = {
       v.object({
         id: v.string(),
         command: v.custom<Command>(value => hasStringField(value, 'kind')),
+        subjectName: v.string(),
         confirmedAtMs: v.number(),
         epoch: v.nullable(v.string()),
         outcome: v.nullable(
           v.custom<CommandOutcome>(value => hasStringField(value, 'status')),
         ),
-        isDismissed: v.boolean(),
+        hasNotice: v.boolean(),
       }),
     ),
   }),
@@ -59,14 +60,16 @@ export const commandsSlice = createSlice({
     ) {
       const record = findRecord(state, action.payload.id);
       if (record) {
-        record.outcome = action.payload.outcome;
-        record.isDismissed = false;
+        const { outcome } = action.payload;
+        // Success needs a notice only when it follows "Outcome unknown".
+        record.hasNotice = outcome.status !== 'done' || record.outcome !== null;
+        record.outcome = outcome;
       }
     },
     commandNoticeDismissed(state, action: PayloadAction<{ id: string }>) {
       const record = findRecord(state, action.payload.id);
       if (record) {
-        record.isDismissed = true;
+        record.hasNotice = false;
       }
     },
   },
@@ -75,7 +78,10 @@ export const commandsSlice = createSlice({
       .addCase(startupChanged, state => {
         // A delivery that the previous process did not finish.
         for (const record of state.records) {
-          record.outcome ??= { status: 'unknown', failure: null };
+          if (record.outcome === null) {
+            record.outcome = { status: 'unknown', failure: null };
+            record.hasNotice = true;
+          }
         }
       })
       .addMatcher(isHostDataReset, (state, action) => {

@@ -2,9 +2,15 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Command } from '../../types';
 import { isHostDataReset } from './pairings-slice';
 
+export interface CommandRequest {
+  command: Command;
+  subjectName: string;
+  /** The session's `lockCount` at the request. */
+  lockCount: number;
+}
+
 interface ConfirmationState {
-  /** The command in the dialog, with the `lockCount` at which it opened. */
-  pending: { command: Command; lockCount: number } | null;
+  pending: CommandRequest | null;
 }
 
 const initialState: ConfirmationState = { pending: null };
@@ -13,10 +19,7 @@ export const confirmationSlice = createSlice({
   name: 'confirmation',
   initialState,
   reducers: {
-    confirmationOpened(
-      state,
-      action: PayloadAction<NonNullable<ConfirmationState['pending']>>,
-    ) {
+    confirmationOpened(state, action: PayloadAction<CommandRequest>) {
       state.pending = action.payload;
     },
     confirmationClosed: () => initialState,

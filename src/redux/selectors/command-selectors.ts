@@ -23,11 +23,11 @@ export const selectCommandRule = (state: StoreState, command: Command) =>
     selectNowMs(state),
   );
 
-/** The command in the confirmation dialog. A lock discards it. */
-export function selectPendingCommand(state: StoreState): Command | null {
+/** The request in the confirmation dialog. A lock discards it. */
+export function selectPendingRequest(state: StoreState) {
   const { pending } = state.confirmation;
   return pending && !selectHasLockedSince(state, pending.lockCount)
-    ? pending.command
+    ? pending
     : null;
 }
 

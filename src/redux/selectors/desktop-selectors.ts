@@ -127,3 +127,19 @@ export const selectPlaceSummaries = createSelector(
   [selectPlaces, selectNodes, selectAreChecksExpired],
   summarizePlaces,
 );
+
+export const selectIncidents = (state: StoreState, hostId: string) =>
+  selectRows(state, hostId, 'incidents');
+
+/** Incidents that nobody has acknowledged yet. */
+export const selectOpenIncidentCount = createSelector(
+  [selectIncidents],
+  incidents => incidents.filter(incident => incident.state === 'open').length,
+);
+
+export const selectNeedsAttention = (state: StoreState, hostId: string) =>
+  selectDesktopBlock(state, hostId) !== null ||
+  selectConnection(state, hostId).failure !== null ||
+  selectAreChecksExpired(state, hostId) ||
+  selectOpenIncidentCount(state, hostId) > 0 ||
+  selectHealthCounts(state, hostId).down > 0;

@@ -6,17 +6,18 @@ import type {
   CommandRecord,
   Failure,
 } from '../../types';
-import { matchesRequiredName } from '../../utils';
+import { getCommandSubjectName, matchesRequiredName } from '../../utils';
 import { commandRecorded, commandSettled } from '../reducers/commands-slice';
 import {
   confirmationClosed,
   confirmationOpened,
+  type CommandRequest,
 } from '../reducers/confirmation-slice';
 import {
   selectCommandRefusal,
   selectCommandRule,
   selectIsCommandRunning,
-  selectPendingCommand,
+  selectPendingRequest,
 } from '../selectors/command-selectors';
 import {
   selectCache,
@@ -36,7 +37,7 @@ const COMMAND_ID_BYTES = 16;
 
 /** The only sender of commands. Not exported, so nothing can skip a confirmation. */
 function sendCommand(
-  command: Command,
+  { command, subjectName, lockCount }: CommandRequest,
   typedName: string,
 ): Thunk<Promise<CommandOutcome | null>> {
   return async (
@@ -48,14 +49,14 @@ function sendCommand(
     if (!host || selectIsCommandRunning(getState(), command)) {
       return null;
     }
-    const { lockCount } = getState().session;
     const record: CommandRecord = {
       id: bytesToHex(phone.device.getRandomBytes(COMMAND_ID_BYTES)),
       command,
+      subjectName,
       confirmedAtMs: dispatch(tickClock()).nowMs,
       epoch: selectCache(getState(), host.id).epoch,
       outcome: null,
-      isDismissed: false,
+      hasNotice: false,
     };
 
     const getRefusal = (): Failure | null => {
@@ -70,7 +71,7 @@ function sendCommand(
         return 'conflict';
       }
       const isNameConfirmed = matchesRequiredName(
-        selectCommandRule(state, command),
+        selectCommandRule(state, command).requiredName,
         typedName,
       );
       return (
@@ -111,17 +112,23 @@ export function requestCommand(
 ): Thunk<Promise<CommandOutcome | null>> {
   return async (dispatch, getState) => {
     const state = getState();
+    const request = {
+      command,
+      subjectName: getCommandSubjectName(
+        command,
+        selectCache(state, command.hostId),
+      ),
+      lockCount: state.session.lockCount,
+    };
     if (!selectCommandRule(state, command).needsConfirmation) {
-      return dispatch(sendCommand(command, ''));
+      return dispatch(sendCommand(request, ''));
     }
     if (
       !selectIsLocked(state) &&
-      !selectPendingCommand(state) &&
+      !selectPendingRequest(state) &&
       !selectIsCommandRunning(state, command)
     ) {
-      dispatch(
-        confirmationOpened({ command, lockCount: state.session.lockCount }),
-      );
+      dispatch(confirmationOpened(request));
     }
     return null;
   };
@@ -132,12 +139,12 @@ export function confirmCommand(
   typedName = '',
 ): Thunk<Promise<CommandOutcome | null>> {
   return async (dispatch, getState, { phone }) => {
-    const command = selectPendingCommand(getState());
+    const request = selectPendingRequest(getState());
     dispatch(confirmationClosed());
-    if (!command) {
+    if (!request) {
       return null;
     }
     phone.haptics.play('success');
-    return dispatch(sendCommand(command, typedName));
+    return dispatch(sendCommand(request, typedName));
   };
 }

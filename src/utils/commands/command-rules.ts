@@ -159,11 +159,11 @@ function normalizeName(name: string): string {
 }
 
 export function matchesRequiredName(
-  rule: CommandRule,
+  requiredName: string | undefined,
   typedName: string,
 ): boolean {
   return (
-    rule.requiredName === undefined ||
-    normalizeName(typedName) === normalizeName(rule.requiredName)
+    requiredName === undefined ||
+    normalizeName(typedName) === normalizeName(requiredName)
   );
 }

@@ -1,0 +1,3 @@
+export function AppLockOffer() {
+  return null;
+}

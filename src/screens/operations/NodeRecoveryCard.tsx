@@ -1,0 +1,3 @@
+export function NodeRecoveryCard(_props: { hostId: string; nodeId: string }) {
+  return null;
+}

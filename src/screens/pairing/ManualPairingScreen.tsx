@@ -1,0 +1,3 @@
+export function ManualPairingScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DesktopDetailScreen() {
+  return null;
+}

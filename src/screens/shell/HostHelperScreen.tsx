@@ -1,0 +1,3 @@
+export function HostHelperScreen() {
+  return null;
+}

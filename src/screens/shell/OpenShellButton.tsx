@@ -1,0 +1,3 @@
+export function OpenShellButton(_props: { hostId: string; nodeId: string }) {
+  return null;
+}

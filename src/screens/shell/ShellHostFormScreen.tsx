@@ -1,0 +1,3 @@
+export function ShellHostFormScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TerminalScreen() {
+  return null;
+}

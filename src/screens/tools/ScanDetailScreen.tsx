@@ -1,0 +1,3 @@
+export function ScanDetailScreen() {
+  return null;
+}

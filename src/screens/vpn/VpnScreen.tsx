@@ -1,0 +1,3 @@
+export function VpnScreen() {
+  return null;
+}
