@@ -55,11 +55,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   pill: {
     backgroundColor: colors.field,
     borderRadius: radii.pill,
-    flexGrow: 1,
     justifyContent: 'center',
+    minHeight: 38,
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  chipPill: { paddingHorizontal: 14 },
+  chipPill: { minHeight: 36, paddingHorizontal: 14 },
   selected: { backgroundColor: colors.accent },
 }));

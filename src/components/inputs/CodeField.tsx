@@ -1,6 +1,5 @@
 import { useLayoutEffect, useRef } from 'react';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
-import { useReducedMotion } from 'react-native-reanimated';
 import {
   createThemedStyles,
   fonts,
@@ -32,7 +31,6 @@ export function CodeField({
 }: CodeFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
-  const prefersReducedMotion = useReducedMotion();
   const inputRef = useRef<OtpInputRef>(null);
   const { label, hint, error } = frameProps;
 
@@ -48,7 +46,7 @@ export function CodeField({
         numberOfDigits={DIGIT_COUNT}
         autoFocus={autoFocus}
         focusColor={colors.accentText}
-        hideStick={prefersReducedMotion}
+        hideStick
         onBlur={onBlur}
         textProps={{ maxFontSizeMultiplier: MAX_BAR_FONT_SCALE }}
         textInputProps={{

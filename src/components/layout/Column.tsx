@@ -6,8 +6,10 @@ interface ColumnProps {
   gap?: SpacingStep;
   align?: 'center' | 'flex-start' | 'flex-end';
   justify?: 'center' | 'flex-end' | 'space-between';
-  /** Takes the remaining space of its parent. */
+  /** Takes the remaining width of a `Row`, or the remaining height of a `FixedBody`. */
   fill?: boolean;
+  /** Takes the spare height of a scrolling body, and never less than its content needs. */
+  grow?: boolean;
   children?: ReactNode;
 }
 
@@ -16,13 +18,13 @@ export function Column({
   align,
   justify,
   fill,
+  grow,
   children,
 }: ColumnProps) {
-  const flexFactor = fill ? 1 : 0;
   const style: ViewStyle = {
     alignItems: align,
-    flexGrow: flexFactor,
-    flexShrink: flexFactor,
+    flex: fill ? 1 : undefined,
+    flexGrow: grow ? 1 : undefined,
     gap: spacing[gap],
     justifyContent: justify,
   };

@@ -1,7 +1,11 @@
 import type { ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 import { spacing } from '../../themes';
-import { SCROLL_VIEW_PROPS, useBodyStyle } from './body-layout';
+import {
+  FIT_CONTENT_PROPS,
+  SCROLL_VIEW_PROPS,
+  useBodyStyle,
+} from './body-layout';
 import { useRefreshControl, type RefreshProps } from './useRefreshControl';
 
 interface ListProps<Item>
@@ -19,6 +23,8 @@ interface ListProps<Item>
   empty?: ReactNode;
   /** Removes the gap between rows, for rows that are not cards. */
   dense?: boolean;
+  /** Takes only the height of its rows, as it must inside a `Sheet`. */
+  fitContent?: boolean;
   ref?: Ref<FlatList<Item>>;
 }
 
@@ -32,6 +38,7 @@ export function List<Item>({
   footer,
   empty,
   dense,
+  fitContent,
   onRefresh,
   ...listProps
 }: ListProps<Item>) {
@@ -40,6 +47,7 @@ export function List<Item>({
   return (
     <FlatList
       {...SCROLL_VIEW_PROPS}
+      {...(fitContent && FIT_CONTENT_PROPS)}
       {...listProps}
       contentContainerStyle={bodyStyle}
       refreshControl={refreshControl}

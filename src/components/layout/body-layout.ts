@@ -18,6 +18,12 @@ export const SCROLL_VIEW_PROPS = {
   tabIndex: 0,
 } as const;
 
+/** Sizes a scroll view to its content. By default it grows, and stretches a dialog or sheet with it. */
+export const FIT_CONTENT_PROPS = {
+  alwaysBounceVertical: false,
+  style: { flexGrow: 0 },
+} as const;
+
 export function useBodyStyle(centered = false): ViewStyle {
   const bottomInset = useContext(BottomInsetContext);
   return useMemo(

@@ -18,7 +18,7 @@ import { Button, type ButtonProps } from '../buttons/Button';
 import { ButtonRow } from '../buttons/ButtonRow';
 import { IconDisc } from '../graphics/IconDisc';
 import { useEasedValue } from '../graphics/useEasedValue';
-import { SCROLL_VIEW_PROPS } from '../layout/body-layout';
+import { FIT_CONTENT_PROPS, SCROLL_VIEW_PROPS } from '../layout/body-layout';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { ErrorText } from '../texts/ErrorText';
@@ -96,7 +96,7 @@ function DialogContent({
           <ScrollView
             {...SCROLL_VIEW_PROPS}
             ref={scrollRef}
-            alwaysBounceVertical={false}
+            {...FIT_CONTENT_PROPS}
             contentContainerStyle={styles.content}
           >
             {icon && (

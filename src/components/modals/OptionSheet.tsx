@@ -50,6 +50,7 @@ export function OptionSheet<Value extends string | number>({
     <Sheet {...sheetProps} scrollable={false}>
       <List
         dense
+        fitContent
         data={options}
         keyExtractor={option => String(option.value)}
         renderItem={({ item }) => renderOption(item)}

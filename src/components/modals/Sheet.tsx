@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -21,6 +21,7 @@ import { useEasedValue } from '../graphics/useEasedValue';
 import {
   BottomInsetContext,
   CONTENT_COLUMN_STYLE,
+  FIT_CONTENT_PROPS,
   SCROLL_VIEW_PROPS,
 } from '../layout/body-layout';
 import { ModalLayer } from './ModalLayer';
@@ -32,7 +33,7 @@ export interface SheetProps {
   subtitle?: string;
   /** Requests closing; the sheet stays until `visible` is false. */
   onClose: () => void;
-  /** Set to false when the child is a `List`, which scrolls itself. */
+  /** Set to false when the child is a `List` with `fitContent`, which scrolls itself. */
   scrollable?: boolean;
   children: ReactNode;
 }
@@ -83,11 +84,9 @@ function SheetContent({
       progress={progress}
       onRequestClose={onClose}
     >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onClose()}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={() => onClose()}
         style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }]}
       />
       <Animated.View
@@ -118,7 +117,7 @@ function SheetContent({
         {scrollable ? (
           <ScrollView
             {...SCROLL_VIEW_PROPS}
-            alwaysBounceVertical={false}
+            {...FIT_CONTENT_PROPS}
             contentContainerStyle={styles.content}
           >
             {children}

@@ -16,7 +16,7 @@ export function SectionHeading({ title, trailing }: SectionHeadingProps) {
         <Text variant="heading" role="heading">
           {title}
         </Text>
-        {trailing}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </Row>
     </View>
   );
@@ -24,4 +24,6 @@ export function SectionHeading({ title, trailing }: SectionHeadingProps) {
 
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.xs },
+  // A button's touch target extends into the gaps instead of adding to the height.
+  trailing: { marginVertical: -spacing.md, maxWidth: '60%' },
 });

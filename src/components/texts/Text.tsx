@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
@@ -36,9 +37,13 @@ export function Text({
   const style = {
     ...variantStyle,
     color: getToneColor(theme, tone),
-    flexShrink: 1,
     fontFamily: font ? fonts[font] : variantStyle.fontFamily,
     textAlign: align,
   };
-  return <NativeText {...textProps} style={style} />;
+  return <NativeText {...textProps} style={[styles.text, style]} />;
 }
+
+const styles = StyleSheet.create({
+  // Wraps inside a row, even without spaces, as in an IPv6 address.
+  text: { flexShrink: 1, minWidth: 0 },
+});
