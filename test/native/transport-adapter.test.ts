@@ -1,4 +1,4 @@
-import axios from 'axios';
+import { Axios } from 'axios';
 import { Platform } from 'react-native';
 import { transportAdapter } from '../../src/services/native/transport-adapter';
 import { PinMismatchError } from '../../src/utils';
@@ -26,11 +26,9 @@ test('setPins passes the whole set, with one pin per host', async () => {
 
 describe('httpAdapter', () => {
   async function startRequest(config = {}) {
-    const response = axios.request({
+    const response = new Axios({}).request({
       adapter: transportAdapter.httpAdapter,
       url: 'https://10.0.0.5:7443/fleet',
-      transformRequest: [],
-      transformResponse: [],
       ...config,
     });
     await flushPromises();
@@ -57,6 +55,12 @@ describe('httpAdapter', () => {
         withCredentials: false,
       },
     ]);
+  });
+
+  test('passes a numeric timeout, which the native module requires', async () => {
+    const { request } = await startRequest();
+
+    expect(request.timeout).toBe(0);
   });
 
   test.each([200, 302, 403, 500])(

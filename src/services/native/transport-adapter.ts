@@ -34,6 +34,8 @@ function correctLoadedSize(progress: AxiosProgressEvent): AxiosProgressEvent {
 const httpAdapter: AxiosAdapter = async config => {
   try {
     return await axios.getAdapter('xhr')({
+      // A bare Axios instance sets no timeout, and Android's native call throws on `undefined`.
+      timeout: 0,
       ...config,
       responseType: 'text',
       validateStatus: null,

@@ -16,7 +16,10 @@ export const objectOutput = { setOnObjectsScannedCallback: jest.fn() };
 
 /** Nitro's native objects, by the name that `createHybridObject` receives. */
 export const hybridObjects = {
-  MMKVPlatformContext: { getBaseDirectory: () => MMKV_DEFAULT_DIRECTORY },
+  MMKVPlatformContext: {
+    getBaseDirectory: () => MMKV_DEFAULT_DIRECTORY,
+    getAppGroupDirectory: () => undefined,
+  },
   MMKVFactory: {
     initializeMMKV() {},
     createMMKV: jest.fn(({ id, path = MMKV_DEFAULT_DIRECTORY }) => {

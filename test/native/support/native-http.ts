@@ -17,6 +17,7 @@ export function listHttpRequests() {
       headers: Object.fromEntries(headerPairs),
       data,
       incrementalUpdates: args[6],
+      timeout: args[7],
       withCredentials: args[8],
     };
   });
