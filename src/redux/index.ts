@@ -12,6 +12,7 @@ export * from './reducers/shell-hosts-slice';
 export * from './selectors/command-selectors';
 export * from './selectors/desktop-selectors';
 export * from './selectors/session-selectors';
+export * from './selectors/site-selectors';
 export * from './store/runtime';
 export * from './store/store-types';
 export * from './thunks/background-thunks';

@@ -16,13 +16,13 @@ import {
   selectNowMs,
 } from '../../redux';
 import type { NetworkSnapshot, PairedHost } from '../../types';
+import { isMeshUp } from '../../utils';
 
 function getOfflineReason(host: PairedHost, network: NetworkSnapshot | null) {
   if (network?.interfaces.length === 0) {
     return 'noNetwork';
   }
-  return host.meshUrl &&
-    network?.interfaces.every(({ transport }) => transport !== 'vpn')
+  return host.meshUrl && network && !isMeshUp(network.interfaces)
     ? 'meshOff'
     : 'desktopOff';
 }

@@ -1,0 +1,40 @@
+import { useEffect, useState } from 'react';
+import { promptAnswered } from '../redux';
+import { useServices } from './useServices';
+import { useStoreDispatch, useStoreSelector } from './useStoreSelector';
+
+type LocalNetworkAccess = 'checking' | 'granted' | 'denied';
+
+/**
+ * Raises the system's prompt on first use. A prompt left open reads as denied, so the answer is
+ * never stored, and is read again each time that the app becomes active.
+ */
+export function useLocalNetworkAccess(): LocalNetworkAccess {
+  const { phone, eventLog } = useServices();
+  const dispatch = useStoreDispatch();
+  const isActive = useStoreSelector(
+    state => state.session.lifecycle === 'active',
+  );
+  const [access, setAccess] = useState<LocalNetworkAccess>('checking');
+
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    let isCurrent = true;
+    dispatch(promptAnswered('localNetwork'));
+    void phone.permissions
+      .requestLocalNetwork()
+      .catch(error => {
+        // A failed check is no evidence of a denial.
+        eventLog.recordError('networkReadFailed', error);
+        return 'granted' as const;
+      })
+      .then(answer => isCurrent && setAccess(answer));
+    return () => {
+      isCurrent = false;
+    };
+  }, [dispatch, eventLog, isActive, phone]);
+
+  return access;
+}

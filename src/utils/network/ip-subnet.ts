@@ -1,0 +1,30 @@
+import ipaddr from 'ipaddr.js';
+
+export function isIpv6Address(address: string): boolean {
+  return address.includes(':');
+}
+
+/** False for a malformed `address` or `cidr`, and for different address families. */
+export function isAddressInSubnet(address: string, cidr: string): boolean {
+  if (isIpv6Address(address) !== isIpv6Address(cidr)) {
+    return false;
+  }
+  try {
+    return ipaddr.parse(address).match(ipaddr.parseCIDR(cidr.trim()));
+  } catch {
+    return false;
+  }
+}
+
+export function isLinkLocalAddress(address: string): boolean {
+  return (
+    ipaddr.isValid(address) && ipaddr.parse(address).range() === 'linkLocal'
+  );
+}
+
+/** The network that holds `address`, such as `10.0.4.0/22` for 10.0.5.9 and 22. */
+export function formatSubnet(address: string, prefixLength: number): string {
+  const family = isIpv6Address(address) ? ipaddr.IPv6 : ipaddr.IPv4;
+  const network = family.networkAddressFromCIDR(`${address}/${prefixLength}`);
+  return `${network}/${prefixLength}`;
+}
