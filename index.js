@@ -1,0 +1,4 @@
+import { launchApp } from './src/launch-app';
+import { createNativePhone } from './src/services/native';
+
+launchApp({ phone: createNativePhone() });
