@@ -9,7 +9,7 @@ import { checkNodes } from './monitor';
 import { muteNodes } from './mutes';
 import { powerCycleNode, rebootNode, switchTarget } from './power';
 import { readChecks, readTimeline } from './reads';
-import { addChange } from './record-store';
+import { addToGroup } from './record-store';
 import type { DesktopState, Device } from './state';
 
 export const ISO_TIME_SCHEMA = v.pipe(v.string(), v.isoTimestamp());
@@ -102,7 +102,7 @@ export const COMMAND_HANDLERS: Record<string, CommandHandler> = {
     permission: null,
     async run(state, { id }) {
       const changes = await checkNodes(state, [requireNode(state, id)]);
-      addChange(changes, 'nodes', id);
+      addToGroup(changes, 'nodes', id);
       return {
         ...buildPartialPayload(state, changes),
         ...readChecks(state, id),

@@ -3,7 +3,6 @@ import type {
   Reachability,
   Route,
   WireCheck,
-  WireIncident,
   WireNode,
 } from '../wire-types';
 import { openIncident, resolveIncident } from './incidents';
@@ -54,17 +53,6 @@ function isProbeStopped(state: DesktopState, nodeId: string): boolean {
   return state.faults.allProbesStopped || state.stoppedProbeNodeIds.has(nodeId);
 }
 
-function getUnresolvedIncidents(
-  state: DesktopState,
-  nodeId: string,
-): WireIncident[] {
-  return state.store
-    .getRows('incidents')
-    .filter(
-      incident => incident.nodeId === nodeId && incident.state !== 'resolved',
-    );
-}
-
 function deriveHealth(
   state: DesktopState,
   nodeId: string,
@@ -78,9 +66,9 @@ function deriveHealth(
     case 'viaMesh':
       return 'warning';
     case 'up':
-      return getUnresolvedIncidents(state, nodeId).some(
-        incident => incident.severity === 'warning',
-      )
+      return state.store
+        .getUnresolvedIncidents(nodeId)
+        .some(incident => incident.severity === 'warning')
         ? 'warning'
         : 'ok';
   }
@@ -115,9 +103,9 @@ function setReachability(
     return;
   }
   const description = describeNode(state.store, node.id);
-  const criticalIncidents = getUnresolvedIncidents(state, node.id).filter(
-    incident => incident.severity === 'critical',
-  );
+  const criticalIncidents = state.store
+    .getUnresolvedIncidents(node.id)
+    .filter(incident => incident.severity === 'critical');
   if (reachability !== 'down') {
     criticalIncidents.forEach(({ id }) =>
       resolveIncident(state, id, formatRecoveryAlert(description)),

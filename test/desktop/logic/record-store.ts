@@ -26,12 +26,12 @@ interface CommitHooks {
   afterCommit(changes: ChangeSet): void;
 }
 
-export function addChange(
-  changes: ChangeSet,
-  list: ListName,
+export function addToGroup<Key>(
+  groups: Map<Key, Set<string>>,
+  key: Key,
   id: string,
 ): void {
-  changes.set(list, (changes.get(list) ?? new Set<string>()).add(id));
+  groups.set(key, (groups.get(key) ?? new Set<string>()).add(id));
 }
 
 /** Holds every list. Each outermost transaction that changes something is one revision. */
@@ -41,7 +41,9 @@ export class RecordStore {
   readonly dirtyPlaceIds = new Set<string>();
   private readonly tables = new Map<ListName, Table>();
   private readonly nodeRevisions = new Map<string, number>();
+  // Both indexes only grow, so readers check each id against its current row.
   private readonly nodeIdsByPlaceId = new Map<string, Set<string>>();
+  private readonly incidentIdsByNodeId = new Map<string, Set<string>>();
   private pendingChanges: ChangeSet | null = null;
 
   constructor(private readonly hooks: CommitHooks) {}
@@ -60,7 +62,11 @@ export class RecordStore {
     this.revision = 1;
     this.nodeRevisions.clear();
     this.nodeIdsByPlaceId.clear();
-    this.getRows('nodes').forEach(node => this.indexNode(node.id));
+    this.incidentIdsByNodeId.clear();
+    this.getRows('nodes').forEach(({ id }) => this.indexRow('nodes', id));
+    this.getRows('incidents').forEach(({ id }) =>
+      this.indexRow('incidents', id),
+    );
   }
 
   getRow<List extends ListName>(
@@ -74,9 +80,9 @@ export class RecordStore {
   }
 
   getRows<List extends ListName>(list: List): RowByList[List][] {
-    return [...this.getTable(list).rows.keys()].flatMap(
-      id => this.getRow(list, id) ?? [],
-    );
+    return [...this.getTable(list).rows.keys()]
+      .map(id => this.getRow(list, id))
+      .filter(row => row !== undefined);
   }
 
   /** Includes malformed rows. */
@@ -88,6 +94,14 @@ export class RecordStore {
     return [...(this.nodeIdsByPlaceId.get(placeId) ?? [])]
       .flatMap(id => this.getRow('nodes', id) ?? [])
       .filter(node => node.placeId === placeId);
+  }
+
+  getUnresolvedIncidents(nodeId: string): RowByList['incidents'][] {
+    return [...(this.incidentIdsByNodeId.get(nodeId) ?? [])]
+      .flatMap(id => this.getRow('incidents', id) ?? [])
+      .filter(
+        incident => incident.nodeId === nodeId && incident.state !== 'resolved',
+      );
   }
 
   getNodeIdsChangedSince(revision: number): string[] {
@@ -177,10 +191,8 @@ export class RecordStore {
       this.markPlaceDirty(list, id);
       write(this.getTable(list));
       this.markPlaceDirty(list, id);
-      if (list === 'nodes') {
-        this.indexNode(id);
-      }
-      addChange(changes, list, id);
+      this.indexRow(list, id);
+      addToGroup(changes, list, id);
     });
   }
 
@@ -195,11 +207,14 @@ export class RecordStore {
     }
   }
 
-  private indexNode(nodeId: string): void {
-    const placeId = this.getRow('nodes', nodeId)?.placeId;
+  private indexRow(list: ListName, id: string): void {
+    const placeId = list === 'nodes' && this.getRow(list, id)?.placeId;
     if (placeId) {
-      const nodeIds = this.nodeIdsByPlaceId.get(placeId) ?? new Set<string>();
-      this.nodeIdsByPlaceId.set(placeId, nodeIds.add(nodeId));
+      addToGroup(this.nodeIdsByPlaceId, placeId, id);
+    }
+    const nodeId = list === 'incidents' && this.getRow(list, id)?.nodeId;
+    if (nodeId) {
+      addToGroup(this.incidentIdsByNodeId, nodeId, id);
     }
   }
 
