@@ -63,6 +63,14 @@ export function createFormatter(
       : t('common.time.dateWithYear', parts);
   }
 
+  /** "5 Jan 17:02", for text that is read on a later day than it is written. */
+  function formatDateTime(timeMs: number, nowMs = timeMs): string {
+    return t('common.time.dateAt', {
+      date: formatDate(timeMs, nowMs),
+      time: formatClockTime(timeMs),
+    });
+  }
+
   /** "17:02" today, otherwise "yesterday 17:02" or "5 Jan 17:02". */
   function formatTime(timeMs: number, nowMs: number): string {
     const time = formatClockTime(timeMs);
@@ -72,7 +80,7 @@ export function createFormatter(
     }
     return relativeDay
       ? t(`common.time.${relativeDay}At`, { time })
-      : t('common.time.dateAt', { date: formatDate(timeMs, nowMs), time });
+      : formatDateTime(timeMs, nowMs);
   }
 
   /** "Today", "Yesterday" or "Tuesday 5 Jan". */
@@ -134,6 +142,7 @@ export function createFormatter(
     formatBytes,
     formatClockTime,
     formatDate,
+    formatDateTime,
     formatDayHeading,
     formatDuration,
     formatLatency,

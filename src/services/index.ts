@@ -8,3 +8,4 @@ export * from './shell/shell-engine-service';
 export * from './shell/shell-secret-service';
 export * from './storage/document-service';
 export * from './storage/encrypted-store-service';
+export * from './widgets/widget-publisher-service';

@@ -15,3 +15,4 @@ export * from './subscription';
 export * from './terminal-protocol';
 export * from './terminal-view';
 export * from './widget-file';
+export * from './widget-source';

@@ -8,6 +8,7 @@ import {
   createClientPool,
   createEventLog,
   createPairingService,
+  createWidgetPublisher,
 } from '../../services';
 import type { Phone, PushChannel } from '../../types';
 import { createSerialRunner } from '../../utils';
@@ -63,6 +64,7 @@ export function createRuntime({
     persistence: createPersistence(phone, eventLog, () => store),
     clients,
     pairing: createPairingService(phone, clients),
+    publishWidgetFile: createWidgetPublisher(phone.widgets),
     runSerially: createSerialRunner(),
   };
   const { middleware, startListening } = createListenerMiddleware<

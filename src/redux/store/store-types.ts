@@ -5,7 +5,12 @@ import type {
   UnknownAction,
 } from '@reduxjs/toolkit';
 import type { i18n } from 'i18next';
-import type { ClientPool, EventLog, PairingService } from '../../services';
+import type {
+  ClientPool,
+  EventLog,
+  PairingService,
+  WidgetPublisher,
+} from '../../services';
 import type { Phone, PushChannel, Unsubscribe } from '../../types';
 import type { SerialRunner } from '../../utils';
 import type { Persistence } from './persistence';
@@ -22,6 +27,7 @@ export interface Services {
   persistence: Persistence;
   clients: ClientPool;
   pairing: PairingService;
+  publishWidgetFile: WidgetPublisher;
   runSerially: SerialRunner;
 }
 

@@ -5,13 +5,12 @@ import {
   MAX_PORT,
   MAX_TEXT_LENGTH,
 } from '../../constants';
+import { truncateText } from '../text-truncation';
 
 function createTextSchema(maxLength: number) {
   return v.pipe(
     v.string(),
-    v.transform(text =>
-      text.length > maxLength ? `${text.slice(0, maxLength - 1)}…` : text,
-    ),
+    v.transform(text => truncateText(text, maxLength)),
   );
 }
 

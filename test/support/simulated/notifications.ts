@@ -13,6 +13,7 @@ export function simulateNotifications(
 ) {
   const presses = createEmitter<string>();
   const history: LocalNotification[] = [];
+  const audibleHistory: LocalNotification[] = [];
   let channelNames: Record<NotificationChannel, string> | null = null;
 
   function removeNotification(id: string) {
@@ -28,10 +29,16 @@ export function simulateNotifications(
 
   /** Without the permission, both platforms drop a notification silently. */
   function displayNotification(notification: LocalNotification) {
+    const isReplacement = state.displayedNotifications.some(
+      ({ id }) => id === notification.id,
+    );
     removeNotification(notification.id);
     if (state.permissions.notifications === 'granted') {
       state.displayedNotifications.push(notification);
       history.push(notification);
+      if (!isReplacement && notification.channel !== 'silent') {
+        audibleHistory.push(notification);
+      }
       notifyChange();
     }
   }
@@ -100,6 +107,11 @@ export function simulateNotifications(
     listHistory() {
       displayDueNotifications();
       return [...history];
+    },
+    /** The part of `listHistory` that made a sound, which a replacement never does. */
+    listAudibleHistory() {
+      displayDueNotifications();
+      return [...audibleHistory];
     },
     getChannelNames: () => channelNames,
     press(id: string) {

@@ -4,3 +4,4 @@ export { default as desktop } from './desktop.json';
 export { default as failure } from './failure.json';
 export { default as localNetwork } from './localNetwork.json';
 export { default as onSite } from './onSite.json';
+export { default as widgets } from './widgets.json';

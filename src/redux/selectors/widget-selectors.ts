@@ -1,0 +1,63 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import type { WidgetDesktop, WidgetSource, PairedHost } from '../../types';
+import { buildWidgetFile, hasSameItems, type WidgetText } from '../../utils';
+import type { StoreState } from '../store/store-types';
+import {
+  selectCache,
+  selectConnection,
+  selectDesktopBlock,
+  selectHosts,
+} from './desktop-selectors';
+
+function selectWidgetDesktop(
+  state: StoreState,
+  { id, name }: PairedHost,
+): WidgetDesktop {
+  const block = selectDesktopBlock(state, id);
+  const { nodes, places, incidents, checkedAt, syncedAtMs } = selectCache(
+    state,
+    id,
+  );
+  if (block || syncedAtMs === null) {
+    return { id, name, unavailableReason: block ?? 'neverRead' };
+  }
+  return {
+    id,
+    name,
+    unavailableReason: null,
+    nodes: nodes.rows,
+    places: places.rows,
+    incidents: incidents.rows,
+    checkedAt,
+    syncedAtMs,
+    hasRefreshFailed: selectConnection(state, id).failure !== null,
+  };
+}
+
+const selectWidgetDesktops = lruMemoize(
+  (state: StoreState) =>
+    selectHosts(state).map(host => selectWidgetDesktop(state, host)),
+  {
+    resultEqualityCheck: (left, right) =>
+      hasSameItems(left.flatMap(Object.values), right.flatMap(Object.values)),
+  },
+);
+
+/** The same object until the widget file may have changed. */
+export const selectWidgetSource = createSelector(
+  [
+    selectWidgetDesktops,
+    (state: StoreState) => state.settings.widgetHostId,
+    (state: StoreState) => state.settings.widgetPlaceId,
+  ],
+  (desktops, widgetHostId, widgetPlaceId): WidgetSource => ({
+    desktops,
+    widgetHostId,
+    widgetPlaceId,
+  }),
+);
+
+export const selectWidgetFile = createSelector(
+  [selectWidgetSource, (_state: StoreState, text: WidgetText) => text],
+  buildWidgetFile,
+);
