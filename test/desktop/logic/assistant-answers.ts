@@ -1,9 +1,12 @@
 import type { WireNode, WirePlace } from '../wire-types';
+import {
+  formatCodeBlock,
+  formatTable,
+  joinParagraphs,
+  MAX_LISTED_ROW_COUNT,
+} from './markdown';
 import { describeNode, getEffectiveHealth } from './places';
 import type { DesktopState, ProposedStep } from './state';
-
-// Keeps an answer about a large fleet readable on a phone.
-const MAX_LISTED_ROW_COUNT = 12;
 
 const VERDICT_LABELS = {
   up: 'Answering',
@@ -22,29 +25,6 @@ const REASON_LABELS = {
 export interface Answer {
   markdown: string;
   step?: ProposedStep;
-}
-
-function formatTable(header: string[], rows: string[][]): string {
-  const table = [
-    header,
-    header.map(() => '---'),
-    ...rows.slice(0, MAX_LISTED_ROW_COUNT),
-  ]
-    .map(
-      cells =>
-        `| ${cells.map(cell => cell.replace(/\|/g, '\\|')).join(' | ')} |`,
-    )
-    .join('\n');
-  const omittedCount = rows.length - MAX_LISTED_ROW_COUNT;
-  return omittedCount > 0 ? `${table}\n\nAnd ${omittedCount} more.` : table;
-}
-
-function formatCodeBlock(command: string): string {
-  return `\`\`\`sh\n${command}\n\`\`\``;
-}
-
-function joinParagraphs(...paragraphs: string[]): string {
-  return paragraphs.join('\n\n');
 }
 
 function describeStatus(node: WireNode): string {
