@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { transformAsync } from '@babel/core';
-import type { ConfigEnv, Plugin, UserConfig } from 'vite';
+import type { ConfigEnv, UserConfig } from 'vite';
+import { createWorkletsPlugin } from './worklets-plugin';
 
-const PROJECT_ROOT = path.resolve(__dirname, '..');
+const CACHE_DIRECTORY = path.resolve(__dirname, '../.cache');
 
 const SOURCE_EXTENSIONS = ['.tsx', '.ts', '.mjs', '.jsx', '.js'];
 const EXTENSIONS = [
@@ -14,53 +14,22 @@ const EXTENSIONS = [
 // React Native libraries publish JSX in .js files.
 const MODULE_TYPES = { '.js': 'jsx' } as const;
 
-const WORKLET_SOURCE_PATTERN =
-  /['"](worklet|react-native-(reanimated|worklets|gesture-handler|keyboard-controller))['"]/;
-
-/** Runs only the worklets Babel plugin; the whole React Native preset is five times slower. */
-function createWorkletsPlugin(): Plugin {
-  return {
-    name: 'worklets',
-    transform: {
-      filter: {
-        id: { include: /\.[jt]sx?$/, exclude: /\/\.cache\// },
-        code: WORKLET_SOURCE_PATTERN,
-      },
-      async handler(source, filename) {
-        const result = await transformAsync(source, {
-          filename,
-          cwd: PROJECT_ROOT,
-          babelrc: false,
-          configFile: false,
-          sourceMaps: true,
-          parserOpts: {
-            plugins: filename.endsWith('.ts')
-              ? ['typescript']
-              : ['jsx', 'typescript'],
-          },
-          plugins: [
-            ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-          ],
-        });
-        return { code: result?.code ?? source, map: result?.map };
-      },
-    },
-  };
-}
-
 export default function createViteConfig({ mode }: ConfigEnv): UserConfig {
   const define = {
     __DEV__: String(mode !== 'production'),
     global: 'globalThis',
   };
+  const workletsPlugin = createWorkletsPlugin(
+    path.join(CACHE_DIRECTORY, 'worklets', mode),
+  );
   return {
     root: __dirname,
-    cacheDir: path.join(PROJECT_ROOT, '.cache/vite'),
+    cacheDir: path.join(CACHE_DIRECTORY, 'vite'),
     appType: 'mpa',
     publicDir: false,
     logLevel: 'warn',
     define,
-    plugins: [createWorkletsPlugin()],
+    plugins: [workletsPlugin],
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions: EXTENSIONS,
@@ -69,7 +38,7 @@ export default function createViteConfig({ mode }: ConfigEnv): UserConfig {
       include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
       rolldownOptions: {
         moduleTypes: MODULE_TYPES,
-        plugins: [createWorkletsPlugin()],
+        plugins: [workletsPlugin],
         resolve: { extensions: EXTENSIONS },
         transform: { define },
       },
@@ -77,8 +46,11 @@ export default function createViteConfig({ mode }: ConfigEnv): UserConfig {
     build: {
       chunkSizeWarningLimit: Infinity,
       emptyOutDir: true,
+      // Keeps function names in the stack trace of a failed test.
+      minify: false,
       reportCompressedSize: false,
       rolldownOptions: {
+        checks: { bundlerTimings: false, moduleLevelDirective: false },
         input: [
           path.join(__dirname, 'index.html'),
           path.join(__dirname, 'app.html'),

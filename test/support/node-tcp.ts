@@ -1,6 +1,10 @@
 import { Socket } from 'node:net';
 import type { TcpAdapter, TcpFailure } from '../../src/types';
-import { selectRoute, type RoutingOptions } from './routing';
+import type { RoutingOptions } from './routing';
+import {
+  createSocketRegistry,
+  type ConnectionControls,
+} from './socket-registry';
 
 const FAILURE_BY_ERROR_CODE: Record<string, TcpFailure> = {
   ECONNREFUSED: 'refused',
@@ -11,13 +15,10 @@ const FAILURE_BY_ERROR_CODE: Record<string, TcpFailure> = {
   ETIMEDOUT: 'timeout',
 };
 
-export interface NodeTcp extends TcpAdapter {
-  /** Fails every open or pending connection, as losing the network does. */
-  dropConnections(): void;
-}
-
-export function createNodeTcp(options: RoutingOptions = {}): NodeTcp {
-  const sockets = new Set<Socket>();
+export function createNodeTcp(
+  options: RoutingOptions = {},
+): TcpAdapter & ConnectionControls {
+  const registry = createSocketRegistry(options);
 
   const connect: TcpAdapter['connect'] = (target, handlers) => {
     const socket = new Socket();
@@ -33,7 +34,6 @@ export function createNodeTcp(options: RoutingOptions = {}): NodeTcp {
       () => failConnection('timeout'),
       target.connectTimeoutMs,
     );
-    sockets.add(socket);
     socket.on('connect', () => {
       clearTimeout(connectTimer);
       handlers.onConnect();
@@ -44,13 +44,12 @@ export function createNodeTcp(options: RoutingOptions = {}): NodeTcp {
     });
     socket.on('close', () => {
       clearTimeout(connectTimer);
-      sockets.delete(socket);
       if (!isClosedByCaller) {
         handlers.onClose(failure);
       }
     });
 
-    const route = selectRoute(target, options);
+    const route = registry.registerSocket(socket, target);
     if (typeof route !== 'string') {
       socket.setNoDelay().connect(route);
     } else if (route !== 'timeout') {
@@ -68,12 +67,5 @@ export function createNodeTcp(options: RoutingOptions = {}): NodeTcp {
     };
   };
 
-  return {
-    connect,
-    dropConnections() {
-      sockets.forEach(socket =>
-        socket.destroy(new Error('Connection dropped')),
-      );
-    },
-  };
+  return { connect, ...registry.controls };
 }

@@ -9,43 +9,37 @@ import {
 } from './http-exchange';
 import { PinnedAgent, type PinnedRequestOptions } from './pinned-agent';
 import type { RoutingOptions } from './routing';
+import {
+  createSocketRegistry,
+  type ConnectionControls,
+} from './socket-registry';
 
-export interface NodeTransport extends PinnedTransport {
+export interface NodeTransport extends PinnedTransport, ConnectionControls {
   /** Resolves when the response headers arrive, for a caller that streams the body. */
   openResponse(
     request: HttpRequest,
     signal: AbortSignal,
   ): Promise<IncomingMessage>;
-  /** Fails every request and socket and empties the pool, as losing the network does. */
-  dropConnections(): void;
 }
 
 export function createNodeTransport(
   routing: RoutingOptions = {},
 ): NodeTransport {
-  const activeOperations = new Set<AbortController>();
-  let agent = new PinnedAgent({}, routing);
+  const registry = createSocketRegistry(routing);
+  let agent = new PinnedAgent({}, registry);
 
   function openResponse(request: HttpRequest, signal: AbortSignal) {
     return new Promise<IncomingMessage>((resolve, reject) => {
-      const operation = new AbortController();
-      const abortOperation = () => operation.abort();
       const options: PinnedRequestOptions = {
         agent,
         method: request.method,
         headers: request.headers,
-        signal: operation.signal,
-        handshakeSignal: operation.signal,
+        signal,
+        handshakeSignal: signal,
       };
       createHttpsRequest(request.url, options, resolve)
         .on('error', reject)
-        .on('close', () => {
-          activeOperations.delete(operation);
-          signal.removeEventListener('abort', abortOperation);
-        })
         .end(request.body ?? undefined);
-      activeOperations.add(operation);
-      signal.addEventListener('abort', abortOperation);
     });
   }
 
@@ -68,13 +62,11 @@ export function createNodeTransport(
     headers,
     handlers,
   ) => {
-    const operation = new AbortController();
-    const options = { agent, headers, handshakeSignal: operation.signal };
+    const handshake = new AbortController();
+    const options = { agent, headers, handshakeSignal: handshake.signal };
     const socket = new WebSocket(url, options);
     let isClosedByCaller = false;
 
-    activeOperations.add(operation);
-    operation.signal.addEventListener('abort', () => socket.terminate());
     socket.on('open', () => handlers.onOpen());
     socket.on('message', data => {
       if (!isClosedByCaller) {
@@ -84,7 +76,6 @@ export function createNodeTransport(
     // A `close` event follows every error.
     socket.on('error', () => {});
     socket.on('close', () => {
-      activeOperations.delete(operation);
       if (!isClosedByCaller) {
         handlers.onClose();
       }
@@ -92,21 +83,19 @@ export function createNodeTransport(
 
     return () => {
       isClosedByCaller = true;
-      operation.abort();
+      handshake.abort();
+      socket.terminate();
     };
   };
 
   return {
     async setPins(pins) {
       agent.closeIdleSockets();
-      agent = new PinnedAgent(pins, routing);
+      agent = new PinnedAgent(pins, registry);
     },
     httpAdapter: createHttpAdapter(sendRequest),
     openResponse,
     openSocket,
-    dropConnections() {
-      activeOperations.forEach(operation => operation.abort());
-      agent.destroy();
-    },
+    ...registry.controls,
   };
 }

@@ -1,11 +1,13 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { Agent, type RequestOptions } from 'node:https';
+import { Socket } from 'node:net';
 import type { Duplex } from 'node:stream';
 import { connect, type TLSSocket } from 'node:tls';
 import type { PinsByHost } from '../../src/types';
 import { PinMismatchError } from '../../src/utils/pin-mismatch-error';
-import { selectRoute, type Endpoint, type RoutingOptions } from './routing';
+import type { Endpoint } from './routing';
+import type { SocketRegistry } from './socket-registry';
 
 export interface PinnedRequestOptions extends RequestOptions {
   /** Aborts the TCP connect and TLS handshake. Node withholds `signal` from agents. */
@@ -24,13 +26,13 @@ function computeLeafPin(socket: TLSSocket): string {
 /** Gives a request its socket only after the pin check, so a mismatch sends no request byte. */
 export class PinnedAgent extends Agent {
   private readonly pins: PinsByHost;
-  private readonly routing: RoutingOptions;
+  private readonly registry: SocketRegistry;
 
-  constructor(pins: PinsByHost, routing: RoutingOptions) {
+  constructor(pins: PinsByHost, registry: SocketRegistry) {
     // With a timeout, Node honours the server's Keep-Alive hint and retires idle sockets first.
     super({ keepAlive: true, timeout: 60_000 });
     this.pins = pins;
-    this.routing = routing;
+    this.registry = registry;
   }
 
   createConnection(
@@ -52,27 +54,33 @@ export class PinnedAgent extends Agent {
 
   private async connectPinned(endpoint: Endpoint, signal: AbortSignal) {
     signal.throwIfAborted();
-    const route = selectRoute(endpoint, this.routing);
-    if (route === 'timeout') {
-      await once(signal, 'abort');
-    }
-    if (typeof route === 'string') {
-      throw new Error(
-        `Cannot connect to ${endpoint.host}:${endpoint.port}: ${route}`,
-      );
-    }
-
-    // The pin replaces chain validation, because a desktop's certificate is self-signed.
-    const socket = connect({ ...route, rejectUnauthorized: false });
+    const tcpSocket = new Socket().setNoDelay();
+    const route = this.registry.registerSocket(tcpSocket, endpoint);
     try {
-      await once(socket, 'secureConnect', { signal });
-      const presentedPin = computeLeafPin(socket);
+      if (typeof route !== 'string') {
+        tcpSocket.connect(route);
+      } else if (route !== 'timeout') {
+        throw new Error(
+          `Cannot connect to ${endpoint.host}:${endpoint.port}: ${route}`,
+        );
+      }
+      await once(tcpSocket, 'connect', { signal });
+
+      // The pin replaces chain validation, because a desktop's certificate is self-signed.
+      const tlsSocket = connect({
+        socket: tcpSocket,
+        rejectUnauthorized: false,
+      });
+      // Destroying `tcpSocket` can raise an error here while no request is listening.
+      tlsSocket.on('error', () => tlsSocket.destroy());
+      await once(tlsSocket, 'secureConnect', { signal });
+      const presentedPin = computeLeafPin(tlsSocket);
       if (presentedPin !== this.pins[endpoint.host]) {
         throw new PinMismatchError(presentedPin);
       }
-      return socket.setNoDelay();
+      return tlsSocket;
     } catch (error) {
-      socket.destroy();
+      tcpSocket.destroy();
       throw error;
     }
   }

@@ -1,0 +1,38 @@
+import { createRoot } from 'react-dom/client';
+import { AppRegistry } from 'react-native';
+import App from '../App';
+import { name as appName } from '../app.json';
+import { createRuntime } from '../src/redux';
+import { createBrowserPhone } from './browser-phone/browser-phone';
+import { NotificationBanner } from './browser-phone/NotificationBanner';
+import { createPreviewApp } from './preview-app';
+import { createPreviewClient } from './preview-client';
+
+async function launchApp() {
+  const client = await createPreviewClient();
+  const [browserPhone, { desktops }] = await Promise.all([
+    createBrowserPhone(client),
+    client.fetchStatus(),
+    // A phone has its bundled fonts before the first frame.
+    ...[...document.fonts].map(font => font.load()),
+  ]);
+  const runtime = createRuntime({ phone: browserPhone.phone });
+  const previewApp = createPreviewApp(browserPhone, runtime);
+
+  AppRegistry.registerComponent(appName, () => App);
+  AppRegistry.runApplication(appName, {
+    rootTag: document.getElementById('root'),
+    initialProps: { runtime },
+  });
+  createRoot(document.getElementById('notifications')!).render(
+    <NotificationBanner browserPhone={browserPhone} />,
+  );
+
+  await previewApp.waitForStartup();
+  if (desktops[0]) {
+    await previewApp.renewPairing(desktops[0]).catch(console.warn);
+  }
+  window.previewApp = previewApp;
+}
+
+void launchApp();
