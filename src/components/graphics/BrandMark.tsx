@@ -1,15 +1,17 @@
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useTheme } from '../../themes';
+import { getToneColor } from '../texts/text-tone';
 
 interface BrandMarkProps {
   size?: keyof typeof MARK_SIZES;
+  tone?: 'accent' | 'secondary';
 }
 
-const MARK_SIZES = { small: 24, medium: 56, large: 128 };
+const MARK_SIZES = { tiny: 16, small: 24, medium: 56, large: 128 };
 
-export function BrandMark({ size = 'large' }: BrandMarkProps) {
-  const color = useTheme().colors.accentText;
+export function BrandMark({ size = 'large', tone = 'accent' }: BrandMarkProps) {
+  const color = getToneColor(useTheme(), tone);
   return (
     <View aria-hidden>
       <Svg
