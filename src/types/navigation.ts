@@ -35,7 +35,8 @@ export type StackRoutes = {
   OnSite: undefined;
   NetworkCheck: undefined;
   Discovery: undefined;
-  PortCheck: { host?: string; port?: number } | undefined;
+  PortCheck:
+    { host?: string; port?: number; ports?: readonly number[] } | undefined;
   ScanHistory: undefined;
   ScanDetail: { scanId: string };
   ShellHosts: undefined;

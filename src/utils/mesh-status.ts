@@ -1,9 +1,6 @@
 import ipaddr from 'ipaddr.js';
-import type { InterfaceAddress } from '../types';
+import type { InterfaceAddress, MeshStatus } from '../types';
 import { isAddressInSubnet } from './network/ip-subnet';
-
-/** `mesh` is a tunnel in the shared address space; `vpn` is any other tunnel. */
-export type MeshStatus = 'tailscale' | 'mesh' | 'vpn' | 'off';
 
 const TAILSCALE_SUBNET = 'fd7a:115c:a1e0::/48';
 // Mobile carriers use this range too (RFC 6598), so it counts only on a tunnel.

@@ -2,8 +2,10 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { hasSameItems, matchSites } from '../../utils';
 import type { StoreState } from '../store/store-types';
 import {
+  selectCache,
   selectDesktopBlock,
   selectHosts,
+  selectNodes,
   selectPlaces,
 } from './desktop-selectors';
 import { selectNetworkSnapshot } from './session-selectors';
@@ -28,3 +30,19 @@ export const selectSiteMatches = createSelector(
   (siteLists, network) =>
     network ? matchSites(siteLists.flat(), network) : [],
 );
+
+export const selectSiteNodes = createSelector(
+  [
+    selectNodes,
+    (_state: StoreState, _hostId: string, placeId: string) => placeId,
+  ],
+  (nodes, placeId) => nodes.filter(node => node.placeId === placeId),
+);
+
+/** Whether any desktop has places that On Site may use, fresh or cached. */
+export const selectHasSiteData = (state: StoreState) =>
+  selectHosts(state).some(
+    ({ id }) =>
+      selectDesktopBlock(state, id) === null &&
+      selectCache(state, id).syncedAtMs !== null,
+  );

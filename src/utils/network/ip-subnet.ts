@@ -16,9 +16,23 @@ export function isAddressInSubnet(address: string, cidr: string): boolean {
   }
 }
 
+export function isIpAddress(host: string): boolean {
+  return ipaddr.isValid(host);
+}
+
+function getAddressRange(host: string) {
+  return isIpAddress(host) ? ipaddr.process(host).range() : null;
+}
+
 export function isLinkLocalAddress(address: string): boolean {
+  return getAddressRange(address) === 'linkLocal';
+}
+
+/** Whether a connection to `host` would reach the phone itself. */
+export function isSelfHost(host: string): boolean {
+  const range = getAddressRange(host);
   return (
-    ipaddr.isValid(address) && ipaddr.parse(address).range() === 'linkLocal'
+    host === 'localhost' || range === 'loopback' || range === 'unspecified'
   );
 }
 
@@ -27,4 +41,9 @@ export function formatSubnet(address: string, prefixLength: number): string {
   const family = isIpv6Address(address) ? ipaddr.IPv6 : ipaddr.IPv4;
   const network = family.networkAddressFromCIDR(`${address}/${prefixLength}`);
   return `${network}/${prefixLength}`;
+}
+
+export function formatSubnetMask(ipv4Cidr: string): string {
+  const [, prefixLength] = ipaddr.IPv4.parseCIDR(ipv4Cidr);
+  return ipaddr.IPv4.subnetMaskFromPrefixLength(prefixLength).toString();
 }

@@ -1,7 +1,11 @@
 export { default as commands } from './commands.json';
 export { default as common } from './common.json';
 export { default as desktop } from './desktop.json';
+export { default as discovery } from './discovery.json';
 export { default as failure } from './failure.json';
 export { default as localNetwork } from './localNetwork.json';
+export { default as networkCheck } from './networkCheck.json';
 export { default as onSite } from './onSite.json';
+export { default as portCheck } from './portCheck.json';
+export { default as scans } from './scans.json';
 export { default as widgets } from './widgets.json';
