@@ -11,6 +11,7 @@ export * from './reducers/settings-slice';
 export * from './reducers/shell-hosts-slice';
 export * from './selectors/command-selectors';
 export * from './selectors/desktop-selectors';
+export * from './selectors/incident-selectors';
 export * from './selectors/scan-selectors';
 export * from './selectors/session-selectors';
 export * from './selectors/site-selectors';

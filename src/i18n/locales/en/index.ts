@@ -3,6 +3,7 @@ export { default as common } from './common.json';
 export { default as desktop } from './desktop.json';
 export { default as discovery } from './discovery.json';
 export { default as failure } from './failure.json';
+export { default as incidents } from './incidents.json';
 export { default as localNetwork } from './localNetwork.json';
 export { default as networkCheck } from './networkCheck.json';
 export { default as onSite } from './onSite.json';
