@@ -5,7 +5,7 @@
     android:minWidth="250dp"
     android:minHeight="110dp"
     android:minResizeWidth="150dp"
-    android:minResizeHeight="80dp"
+    android:minResizeHeight="100dp"
     android:previewImage="@drawable/widget_preview_fleet"
     android:resizeMode="horizontal|vertical"
     android:targetCellWidth="4"
