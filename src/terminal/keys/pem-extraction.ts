@@ -8,7 +8,7 @@ const BEGIN_PATTERN = /BEGIN ((?:[A-Z0-9]+ ){0,2}PRIVATE KEY) ?-+/g;
 const PUBLIC_KEY_PATTERN =
   /(?:ssh|ecdsa)-[\w@.-]{1,60} AAAA|BEGIN (?:\w+ )?PUBLIC KEY/;
 const ENCRYPTION_HEADERS_PATTERN =
-  /Proc-Type: ?4, ?ENCRYPTED DEK-Info: ?([\w-]+,[0-9A-Fa-f]+)/;
+  /Proc-Type: ?4, ?ENCRYPTED ?DEK-Info: ?([\w-]+,[0-9A-Fa-f]{16,32})/;
 const BASE64_PATTERN = /^[A-Za-z0-9+/]*={0,2}$/;
 
 /** Undoes what editors, mail, chat and JSON do to a key, and leaves single spaces. */
