@@ -5,6 +5,7 @@ import type {
   DiscoveryReport,
   Phone,
   ResolvedService,
+  Unsubscribe,
 } from '../../types';
 import {
   getServiceKey,
@@ -42,6 +43,7 @@ export function createDiscoveryScan({
   const fractionByType = new Map<string, number>();
   const finishedTypes = new Set<string>();
   const failedTypes = new Set<string>();
+  const activeBrowses = new Set<Unsubscribe>();
   let lastFoundAtMs = -Infinity;
   let isTruncated = false;
   let isDenied = false;
@@ -88,7 +90,7 @@ export function createDiscoveryScan({
         isDenied ||= reason === 'denied';
       },
     });
-    const unsubscribe = subscribeToAbort(signal, stopBrowse);
+    activeBrowses.add(stopBrowse);
     while (!isBrowseFinished(type, startedAtMs)) {
       await waitForDelay(PROGRESS_INTERVAL_MS);
       if (signal.aborted) {
@@ -100,7 +102,7 @@ export function createDiscoveryScan({
       );
       onProgress();
     }
-    unsubscribe();
+    activeBrowses.delete(stopBrowse);
     stopBrowse();
     fractionByType.set(type, 1);
     finishedTypes.add(type);
@@ -124,6 +126,9 @@ export function createDiscoveryScan({
       isDenied,
     }),
     async run(signal, onProgress) {
+      subscribeToAbort(signal, () =>
+        activeBrowses.forEach(stopBrowse => stopBrowse()),
+      );
       await pMap(
         DISCOVERY_TYPES,
         type => browseType(type, signal, onProgress),
