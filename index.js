@@ -1,4 +1,7 @@
-import { launchApp } from './src/launch-app';
+// The native Phone comes first, because it installs `crypto.getRandomValues`.
 import { createNativePhone } from './src/services/native';
+import { launchApp } from './src/launch-app';
 
-launchApp({ phone: createNativePhone() });
+const phone = createNativePhone();
+
+launchApp({ phone });

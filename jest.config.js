@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   'immer',
   'nitro-core',
+  'standard-navigation',
 ];
 
 function ignoreAllExcept(packageNames) {
@@ -26,6 +27,8 @@ function createNativeProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['<rootDir>/test/native/support/set-up-runtime.ts'],
     clearMocks: true,
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: ignoreAllExcept(UNTRANSPILED_PACKAGES),
   };
 }

@@ -1,6 +1,6 @@
 // The entry point of debug builds on a phone. Release builds start from index.js.
-import { launchApp } from '../src/launch-app';
 import { createNativePhone } from '../src/services/native';
+import { launchApp } from '../src/launch-app';
 
 const phone = createNativePhone();
 

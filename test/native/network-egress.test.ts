@@ -20,9 +20,6 @@ const DESKTOP = {
   certPinSha256: 'ebVWLo/mVPlAeLES6KmLp5AfhTrmlb7X4OORC60ElmQ=',
 };
 
-// With this variable set, react-native-mmkv never calls its native objects.
-delete process.env.JEST_WORKER_ID;
-
 /** Every destination that JavaScript passed to a native module that reaches the network. */
 function listDestinations() {
   const urls = [

@@ -5,9 +5,6 @@ import { nativeModules } from './support/fake-native-modules';
 const { createMMKV, deleteMMKV } = hybridObjects.MMKVFactory;
 const ENCRYPTION_KEY = 'k'.repeat(32);
 
-// With this variable set, react-native-mmkv never calls its native objects.
-delete process.env.JEST_WORKER_ID;
-
 beforeEach(() => mmkvFiles.clear());
 
 test('encrypts the store with AES-256', () => {

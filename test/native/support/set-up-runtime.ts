@@ -26,3 +26,6 @@ delete Intl.Segmenter;
 
 // Without it, react-native-get-random-values assumes a remote debugger and uses `Math.random`.
 globalThis.nativeCallSyncHook = () => {};
+
+// With this variable set, react-native-mmkv never calls its native objects.
+delete process.env.JEST_WORKER_ID;
