@@ -97,8 +97,57 @@ describe('pinned transport', () => {
     await expect(request).rejects.toMatchObject({ code: 'ERR_CANCELED' });
   });
 
+  test('drops a connection whose request was just cancelled', async () => {
+    const controller = new AbortController();
+    const request = phone.transport.httpAdapter({
+      url: `https://127.0.0.1:${SILENT_PORT}/`,
+      signal: controller.signal,
+    });
+
+    controller.abort();
+    controls.dropConnections();
+
+    await expect(request).rejects.toMatchObject({ code: 'ERR_CANCELED' });
+    expect((await sendRequest()).status).toBe(200);
+  });
+
+  test('reconnects after its pooled connection is dropped', async () => {
+    await sendRequest();
+    controls.dropConnections();
+
+    expect((await sendRequest()).status).toBe(200);
+  });
+
   test('opens a socket with its headers', async () => {
     expect(await readFirstSocketEvent()).toBe('hello');
+  });
+
+  test('reports the close of a dropped socket', async () => {
+    const outcome = await new Promise(resolve =>
+      phone.transport.openSocket(
+        `wss://127.0.0.1:${server.port}/`,
+        {},
+        {
+          onOpen() {},
+          onMessage: () => setTimeout(controls.dropConnections),
+          onClose: () => resolve('closed'),
+        },
+      ),
+    );
+    expect(outcome).toBe('closed');
+  });
+
+  test('rejects a request that is dropped while it awaits its reply', async () => {
+    await sendRequest();
+    const request = phone.transport.httpAdapter({
+      url: `https://127.0.0.1:${server.port}/`,
+    });
+
+    controls.dropConnections();
+
+    await expect(request).rejects.toMatchObject({
+      message: 'Connection dropped',
+    });
   });
 
   test('closes a socket to an unpinned key before the upgrade request', async () => {

@@ -56,6 +56,7 @@ export class PinnedAgent extends Agent {
     signal.throwIfAborted();
     const tcpSocket = new Socket().setNoDelay();
     const route = this.registry.registerSocket(tcpSocket, endpoint);
+    let outermostSocket = tcpSocket;
     try {
       if (typeof route !== 'string') {
         tcpSocket.connect(route);
@@ -71,8 +72,8 @@ export class PinnedAgent extends Agent {
         socket: tcpSocket,
         rejectUnauthorized: false,
       });
-      // Destroying `tcpSocket` can raise an error here while no request is listening.
-      tlsSocket.on('error', () => tlsSocket.destroy());
+      this.registry.replaceSocket(tcpSocket, tlsSocket);
+      outermostSocket = tlsSocket;
       await once(tlsSocket, 'secureConnect', { signal });
       const presentedPin = computeLeafPin(tlsSocket);
       if (presentedPin !== this.pins[endpoint.host]) {
@@ -80,7 +81,7 @@ export class PinnedAgent extends Agent {
       }
       return tlsSocket;
     } catch (error) {
-      tcpSocket.destroy();
+      outermostSocket.destroy();
       throw error;
     }
   }
