@@ -5,6 +5,7 @@ import { name as appName } from '../app.json';
 import { createRuntime } from '../src/redux';
 import { createBrowserPhone } from './browser-phone/browser-phone';
 import { NotificationBanner } from './browser-phone/NotificationBanner';
+import { createLocalPushChannel } from './local-push-channel';
 import { createPreviewApp } from './preview-app';
 import { createPreviewClient } from './preview-client';
 
@@ -16,7 +17,9 @@ async function launchApp() {
     // A phone has its bundled fonts before the first frame.
     ...[...document.fonts].map(font => font.load()),
   ]);
-  const runtime = createRuntime({ phone: browserPhone.phone });
+  const pushChannel = createLocalPushChannel(browserPhone.phone);
+  const runtime = createRuntime({ phone: browserPhone.phone, pushChannel });
+  pushChannel.connectStore(runtime.store);
   const previewApp = createPreviewApp(browserPhone, runtime);
 
   AppRegistry.registerComponent(appName, () => App);

@@ -15,4 +15,5 @@ export function launchApp(options: Parameters<typeof createRuntime>[0]) {
   }
 
   AppRegistry.registerComponent(appName, () => Root);
+  return runtime;
 }

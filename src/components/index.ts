@@ -64,3 +64,6 @@ export * from './texts/ErrorText';
 export * from './texts/HighlightedText';
 export * from './texts/SectionHeading';
 export * from './texts/Text';
+export * from './widgets/HomeWidgetPreview';
+export * from './widgets/LockScreenWidgetPreview';
+export * from './widgets/WidgetLine';

@@ -1,3 +1,4 @@
+export * from './alert-ledger';
 export * from './command';
 export * from './desktop';
 export * from './failure';

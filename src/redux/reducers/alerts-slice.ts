@@ -1,22 +1,60 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import type { AlertLedger } from '../../types';
 import type { SliceStorage } from '../store/slice-storage';
+import { isHostDataReset } from './pairings-slice';
 
-const stateSchema = v.object({});
+interface AlertsState {
+  ledgerByHostId: Record<string, AlertLedger>;
+}
 
-type State = v.InferOutput<typeof stateSchema>;
+const ledgerRowSchema = v.object({
+  messageKey: v.string(),
+  sentAtMs: v.number(),
+  group: v.nullable(
+    v.object({
+      key: v.string(),
+      channel: v.picklist(['critical', 'warning', 'info', 'silent']),
+    }),
+  ),
+});
 
-export const alertsStorage: SliceStorage<State> = {
+export const alertsStorage: SliceStorage<AlertsState> = {
   key: 'alerts',
   version: 1,
   isDisposable: true,
-  schema: stateSchema,
+  schema: v.object({
+    ledgerByHostId: v.record(
+      v.string(),
+      v.object({
+        cutoffMs: v.number(),
+        historyEndMs: v.nullable(v.number()),
+        rows: v.array(ledgerRowSchema),
+      }),
+    ),
+  }),
 };
 
-const initialState: State = {};
+const initialState: AlertsState = { ledgerByHostId: {} };
 
 export const alertsSlice = createSlice({
   name: 'alerts',
   initialState,
-  reducers: {},
+  reducers: {
+    alertLedgerChanged: (
+      state,
+      { payload }: PayloadAction<{ hostId: string; ledger: AlertLedger }>,
+    ) => ({
+      ledgerByHostId: {
+        ...state.ledgerByHostId,
+        [payload.hostId]: payload.ledger,
+      },
+    }),
+  },
+  extraReducers: builder =>
+    builder.addMatcher(isHostDataReset, (state, action) => {
+      delete state.ledgerByHostId[action.payload.hostId];
+    }),
 });
+
+export const { alertLedgerChanged } = alertsSlice.actions;

@@ -1,6 +1,17 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import type { WidgetDesktop, WidgetSource, PairedHost } from '../../types';
-import { buildWidgetFile, hasSameItems, type WidgetText } from '../../utils';
+import type {
+  PairedHost,
+  Place,
+  WidgetDesktop,
+  WidgetSource,
+} from '../../types';
+import {
+  buildWidgetFile,
+  foldText,
+  getWidgetPlaceKey,
+  hasSameItems,
+  type WidgetText,
+} from '../../utils';
 import type { StoreState } from '../store/store-types';
 import {
   selectCache,
@@ -60,4 +71,36 @@ export const selectWidgetSource = createSelector(
 export const selectWidgetFile = createSelector(
   [selectWidgetSource, (_state: StoreState, text: WidgetText) => text],
   buildWidgetFile,
+);
+
+export interface WidgetPlaceOption {
+  key: string;
+  hostId: string;
+  desktopName: string;
+  place: Place;
+  searchText: string;
+  isSelected: boolean;
+}
+
+/** The places of every available desktop, by name, so that live changes do not move them. */
+export const selectWidgetPlaceOptions = createSelector(
+  [selectWidgetSource],
+  ({ desktops, widgetHostId, widgetPlaceId }): WidgetPlaceOption[] =>
+    desktops
+      .filter(desktop => desktop.unavailableReason === null)
+      .flatMap(({ id: hostId, name: desktopName, places }) =>
+        places.map(place => ({
+          key: getWidgetPlaceKey(hostId, place.id),
+          hostId,
+          desktopName,
+          place,
+          searchText: foldText(`${place.name}\n${desktopName}`),
+          isSelected: hostId === widgetHostId && place.id === widgetPlaceId,
+        })),
+      )
+      .sort(
+        (left, right) =>
+          Number(left.searchText > right.searchText) -
+          Number(left.searchText < right.searchText),
+      ),
 );

@@ -16,7 +16,7 @@ import type { WidgetText } from './widget-text';
 // Four missed background refreshes.
 const WIDGET_STALE_AGE_MS = HOUR_MS;
 
-const FIGURE_ORDER: readonly Health[] = ['down', 'warning', 'unknown', 'ok'];
+const FIGURE_ORDER: readonly Health[] = ['down', 'warning', 'ok'];
 
 interface CardContent {
   title: string;
@@ -96,9 +96,7 @@ function buildFigures(
   text: WidgetText,
 ): WidgetFigure[] {
   const isOkConfirmed = desktops.every(desktop => !desktop.hasRefreshFailed);
-  return FIGURE_ORDER.filter(
-    health => health !== 'unknown' || counts.unknown > 0,
-  ).map(health => {
+  return FIGURE_ORDER.map(health => {
     const isColored = counts[health] > 0 && (health !== 'ok' || isOkConfirmed);
     return {
       value: text.formatNumber(counts[health]),

@@ -113,15 +113,21 @@ function buildFleetCard(
       hostId: worstPlace.hostId,
     });
   }
+  const counts = summaries.map(summary => summary.counts).reduce(addCounts);
+  const details = problems.map(({ line }) => line);
+  // Unknown nodes have no figure, and lose the headline to anything worse.
+  if (counts.unknown > 0 && counts.down + counts.warning > 0) {
+    details.push(text.formatCount('unknown', counts.unknown));
+  }
   return buildWidgetStatusCard(
     {
       title: text.t('common.tab.fleet'),
       desktops: summaries.map(summary => summary.desktop),
-      counts: summaries.map(summary => summary.counts).reduce(addCounts),
+      counts,
       placeHealth: worstPlace?.health,
       incidentCount: summaries.flatMap(summary => summary.incidents).length,
       isIncomplete: summaries.length < desktops.length,
-      details: problems.slice(0, MAX_WIDGET_DETAILS).map(({ line }) => line),
+      details: details.slice(0, MAX_WIDGET_DETAILS),
       link: { action: 'fleet', hostId: problems[0]?.hostId ?? null },
     },
     text,

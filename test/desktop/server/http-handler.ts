@@ -66,6 +66,10 @@ export function createHttpHandler({
     ) {
       return dropConnection();
     }
+    if (fault?.kind === 'stallReply') {
+      context.env.outgoing.writeHead(status).write(body.slice(0, 1));
+      return RESPONSE_ALREADY_SENT;
+    }
     if (fault?.kind === 'holdReply') {
       await fault.waitForRelease();
     }

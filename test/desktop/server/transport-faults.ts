@@ -55,7 +55,7 @@ export function isCommand(request: DesktopRequest): boolean {
 
 /** A fault for one request: the next with `path` (no query), or by default the next command. */
 export type OneShotFault = { path?: string } & (
-  | { kind: 'loseRequest' | 'loseReply' }
+  | { kind: 'loseRequest' | 'loseReply' | 'stallReply' }
   | { kind: 'holdReply'; waitForRelease(): Promise<void> }
 );
 
@@ -81,6 +81,10 @@ export function createOneShotFaults() {
     },
     loseNextReply(path?: string): void {
       queue.push({ kind: 'loseReply', path });
+    },
+    /** The reply begins, and never ends. */
+    stallNextReply(path?: string): void {
+      queue.push({ kind: 'stallReply', path });
     },
     holdNextReply(path?: string): HeldReply {
       let release = () => {};

@@ -1,3 +1,4 @@
+export { default as alerts } from './alerts.json';
 export { default as commands } from './commands.json';
 export { default as common } from './common.json';
 export { default as desktop } from './desktop.json';
