@@ -1,3 +1,4 @@
+export * from './useActiveEffect';
 export * from './useCommand';
 export * from './useConnectionSummary';
 export * from './useCopyText';

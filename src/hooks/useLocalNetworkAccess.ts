@@ -1,7 +1,8 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { promptAnswered } from '../redux';
+import { useActiveEffect } from './useActiveEffect';
 import { useServices } from './useServices';
-import { useStoreDispatch, useStoreSelector } from './useStoreSelector';
+import { useStoreDispatch } from './useStoreSelector';
 
 type LocalNetworkAccess = 'checking' | 'granted' | 'denied';
 
@@ -12,15 +13,9 @@ type LocalNetworkAccess = 'checking' | 'granted' | 'denied';
 export function useLocalNetworkAccess(): LocalNetworkAccess {
   const { phone, eventLog } = useServices();
   const dispatch = useStoreDispatch();
-  const isActive = useStoreSelector(
-    state => state.session.lifecycle === 'active',
-  );
   const [access, setAccess] = useState<LocalNetworkAccess>('checking');
 
-  useEffect(() => {
-    if (!isActive) {
-      return;
-    }
+  const checkAccess = useCallback(() => {
     let isCurrent = true;
     dispatch(promptAnswered('localNetwork'));
     void phone.permissions
@@ -34,7 +29,8 @@ export function useLocalNetworkAccess(): LocalNetworkAccess {
     return () => {
       isCurrent = false;
     };
-  }, [dispatch, eventLog, isActive, phone]);
+  }, [dispatch, eventLog, phone]);
+  useActiveEffect(checkAccess);
 
   return access;
 }

@@ -1,23 +1,22 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { readNetwork } from '../redux';
 import type { PermissionStatus } from '../types';
+import { useActiveEffect } from './useActiveEffect';
 import { usePhone } from './useServices';
-import { useStoreDispatch, useStoreSelector } from './useStoreSelector';
+import { useStoreDispatch } from './useStoreSelector';
 
 /** The location permission, which both platforms require for the Wi-Fi name. */
 export function useLocationAccess() {
   const { permissions } = usePhone();
   const dispatch = useStoreDispatch();
-  const lifecycle = useStoreSelector(state => state.session.lifecycle);
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
-  useEffect(() => {
-    if (lifecycle === 'active') {
-      permissions
-        .check('location')
-        .then(setStatus, () => setStatus('unavailable'));
-    }
-  }, [lifecycle, permissions]);
+  const checkStatus = useCallback(() => {
+    permissions
+      .check('location')
+      .then(setStatus, () => setStatus('unavailable'));
+  }, [permissions]);
+  useActiveEffect(checkStatus);
 
   async function requestAccess() {
     const answer = await permissions

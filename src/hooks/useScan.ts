@@ -20,23 +20,36 @@ export function useScan<Result>(
   const phone = usePhone();
   const dispatch = useStoreDispatch();
   const [scan, setScan] = useState<SavedScanState<Result> | null>(null);
+  const [task, setTask] = useState<ScanTask<Result> | null>(null);
   const stopRef = useRef<(() => void) | null>(null);
 
   const stopScan = useCallback(() => stopRef.current?.(), []);
   const startScan = useCallback(
-    (task: ScanTask<Result>) => {
+    (nextTask: ScanTask<Result>) => {
       stopScan();
-      stopRef.current = runScan(phone, task, state => {
-        const report = state.status === 'complete' && getReport?.(state.result);
-        setScan({
-          ...state,
-          savedResult: report ? dispatch(saveScanReport(report)) : null,
-        });
+      setTask(nextTask);
+      setScan({
+        status: 'running',
+        startedAtMs: phone.clock.getWallTimeMs(),
+        result: nextTask.getResult(),
+        savedResult: null,
       });
     },
-    [dispatch, getReport, phone, stopScan],
+    [phone, stopScan],
   );
-  useEffect(() => stopScan, [stopScan]);
+
+  // Starts after the first render of the results, whose duration would otherwise count as latency.
+  useEffect(() => {
+    if (!task) {
+      return;
+    }
+    stopRef.current = runScan(phone, task, state => {
+      const report = state.status === 'complete' && getReport?.(state.result);
+      const savedResult = report ? dispatch(saveScanReport(report)) : null;
+      setScan({ ...state, savedResult });
+    });
+    return stopRef.current;
+  }, [dispatch, getReport, phone, task]);
 
   return { scan, startScan, stopScan };
 }

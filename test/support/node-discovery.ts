@@ -1,4 +1,4 @@
-import { Bonjour } from 'bonjour-service';
+import { Bonjour, type Service } from 'bonjour-service';
 import type { DiscoveryAdapter } from '../../src/types';
 import type { RoutingOptions } from './routing';
 
@@ -19,22 +19,34 @@ export function createNodeDiscovery(
 
       const fqdnSuffix = `.${serviceType}.local`;
       const bonjour = new Bonjour({}, () => handlers.onError('failed'));
-      const browser = bonjour.find(
-        {
-          type: serviceType.slice(1, serviceType.lastIndexOf('.')),
-          protocol: serviceType.endsWith('._udp') ? 'udp' : 'tcp',
-        },
-        service =>
-          handlers.onService({
-            // `service.name` ends at the first dot of the instance name.
-            name: service.fqdn.slice(0, -fqdnSuffix.length),
-            host: service.host,
-            port: service.port,
-            addresses: service.addresses ?? [],
-            txt: service.txt ?? {},
-          }),
-      );
-      const queryTimer = setInterval(() => browser.update(), QUERY_INTERVAL_MS);
+      const query = {
+        type: serviceType.slice(1, serviceType.lastIndexOf('.')),
+        protocol: serviceType.endsWith('._udp') ? 'udp' : 'tcp',
+      } as const;
+      const addressesByName = new Map<string, string[]>();
+
+      function reportService({ fqdn, host, port, txt, addresses }: Service) {
+        // `service.name` ends at the first dot of the instance name.
+        const name = fqdn.slice(0, -fqdnSuffix.length);
+        // An answer omits the address records that the responder has just sent.
+        if (addresses?.length) {
+          addressesByName.set(name, addresses);
+        }
+        handlers.onService({
+          name,
+          host,
+          port,
+          addresses: addressesByName.get(name) ?? [],
+          txt: txt ?? {},
+        });
+      }
+
+      // A browser reports only the first answer of each service, so each query has its own.
+      let browser = bonjour.find(query, reportService);
+      const queryTimer = setInterval(() => {
+        browser.stop();
+        browser = bonjour.find(query, reportService);
+      }, QUERY_INTERVAL_MS);
 
       return () => {
         clearInterval(queryTimer);

@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import { MAX_SCAN_RESULTS } from '../../constants';
 import type { ScanResult } from '../../types';
+import { hasSameItems } from '../../utils';
 import type { SliceStorage } from '../store/slice-storage';
 
 const stringsSchema = v.array(v.string());
@@ -92,8 +93,9 @@ function isRepeatedNetworkCheck(older: ScanResult, newer: ScanResult): boolean {
   }
   const wifiName = older.payload.wifiName ?? newer.payload.wifiName;
   return (
-    JSON.stringify({ ...older.payload, wifiName }) ===
-    JSON.stringify(newer.payload)
+    wifiName === newer.payload.wifiName &&
+    hasSameItems(older.payload.subnets, newer.payload.subnets) &&
+    hasSameItems(older.payload.ipv4Addresses, newer.payload.ipv4Addresses)
   );
 }
 

@@ -71,7 +71,6 @@ export function runScan<Result>(
     finishScan(isSameNetwork ? 'complete' : 'networkChanged');
   }
 
-  publishState('running');
   void runTask();
   return () => finishScan('stopped');
 }
