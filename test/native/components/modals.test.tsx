@@ -1,0 +1,70 @@
+import { renderComponent } from '../support/render-component';
+import {
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal, Platform } from 'react-native';
+import { Dialog, OptionSheet } from '../../../src/components';
+
+function MuteFlow() {
+  const [step, setStep] = useState('sheet');
+  return (
+    <>
+      <OptionSheet
+        visible={step === 'sheet'}
+        title="Mute for"
+        options={[{ value: 60, label: '1 hour' }]}
+        onClose={() => setStep('closed')}
+        onSelect={() => setStep('dialog')}
+      />
+      <Dialog
+        visible={step === 'dialog'}
+        title="Mute mill-nas?"
+        onCancel={() => setStep('closed')}
+      />
+    </>
+  );
+}
+
+test('a dialog opened from a sheet outlasts the sheet', async () => {
+  renderComponent(<MuteFlow />);
+
+  fireEvent.press(screen.getByRole('button', { name: '1 hour' }));
+  await waitForElementToBeRemoved(() => screen.getByText('Mute for'), {
+    timeout: 10_000,
+  });
+
+  expect(screen.getByText('Mute mill-nas?')).toBeOnTheScreen();
+});
+
+test('only Android presents a native Modal', () => {
+  renderComponent(<MuteFlow />);
+
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(
+    Platform.OS === 'android' ? 1 : 0,
+  );
+});
+
+test.each([
+  [false, 1],
+  [true, 0],
+])(
+  'with busy=%s, the escape gesture cancels a dialog %d times',
+  (busy, expectedCount) => {
+    const onCancel = jest.fn();
+    renderComponent(
+      <Dialog
+        visible
+        title="Reboot?"
+        confirm={{ label: 'Reboot', onPress: jest.fn(), busy }}
+        onCancel={onCancel}
+      />,
+    );
+
+    fireEvent(screen.getByText('Reboot?'), 'accessibilityEscape');
+
+    expect(onCancel).toHaveBeenCalledTimes(expectedCount);
+  },
+);
