@@ -4,14 +4,16 @@ import { sortByUrgency } from './incidents/incident-order';
 import { getNodeStatus } from './node-status';
 import { findRow } from './row-index';
 
-/** The incidents of one card. */
-export interface IncidentGroup {
-  key: string;
-  /** The down node that the incidents are on or behind; null for an incident on its own. */
-  root: FleetNode | null;
-  /** Most urgent first, and never empty. */
+/** Two or more unresolved incidents on or behind one down node. */
+export interface Outage {
+  kind: 'outage';
+  root: FleetNode;
+  /** Most urgent first. */
   incidents: readonly Incident[];
 }
+
+/** The content of one card. */
+export type IncidentGroup = Outage | { kind: 'single'; incident: Incident };
 
 type RootsByNodeId = Map<string, FleetNode | null>;
 
@@ -92,9 +94,10 @@ export function groupIncidents(
     incident => findIncidentRoot(incident) ?? incident,
   );
   return Array.from(groups.values(), members => {
-    const firstMember = members[0]!;
-    const root = members.length > 1 ? findIncidentRoot(firstMember) : null;
-    const key = root ? `outage:${root.id}` : `incident:${firstMember.id}`;
-    return { key, root, incidents: members };
+    const incident = members[0]!;
+    const root = members.length > 1 ? findIncidentRoot(incident) : null;
+    return root
+      ? { kind: 'outage', root, incidents: members }
+      : { kind: 'single', incident };
   });
 }

@@ -1,3 +1,142 @@
-export function IncidentDetailScreen() {
-  return null;
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useTranslation } from 'react-i18next';
+import { DetailHeader, FormBody } from '../../components';
+import {
+  useDesktopRead,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../hooks';
+import {
+  readIncidentTimeline,
+  refreshDesktop,
+  selectConnection,
+  selectHasPermission,
+  selectHost,
+  selectHosts,
+  selectIncidentOutage,
+  selectRow,
+} from '../../redux';
+import type { Incident, ScreenProps } from '../../types';
+import { listOpenIncidentIds, type Outage } from '../../utils';
+import { AskAboutButton } from '../assistant/AskAboutButton';
+import { DesktopFrame } from '../desktop/DesktopFrame';
+import { AcknowledgeActions } from './AcknowledgeActions';
+import { DiscardNoteDialog } from './DiscardNoteDialog';
+import { IncidentOutage } from './IncidentOutage';
+import { IncidentSummary } from './IncidentSummary';
+import { IncidentTimeline } from './IncidentTimeline';
+import { MissingIncident } from './MissingIncident';
+import { NoteForm } from './NoteForm';
+import { useNoteForm, type NoteFormState } from './useNoteForm';
+
+interface IncidentBodyProps {
+  hostId: string;
+  incident: Incident;
+  outage: Outage | undefined;
+  /** Null without the permission to add notes. */
+  noteForm: NoteFormState | null;
+}
+
+function IncidentBody({
+  hostId,
+  incident,
+  outage,
+  noteForm,
+}: IncidentBodyProps) {
+  const timeline = useDesktopRead(readIncidentTimeline, hostId, incident);
+  return (
+    <FormBody gap="md">
+      <IncidentSummary hostId={hostId} incident={incident} />
+      {outage && <IncidentOutage hostId={hostId} outage={outage} />}
+      <AskAboutButton hostId={hostId} incidentId={incident.id} />
+      <IncidentTimeline
+        incident={incident}
+        entries={timeline.value}
+        failure={timeline.failure}
+        onRetry={timeline.reload}
+      />
+      {noteForm && (
+        <NoteForm
+          hostId={hostId}
+          incidentId={incident.id}
+          form={noteForm}
+          onAdded={timeline.reload}
+        />
+      )}
+    </FormBody>
+  );
+}
+
+function IncidentDetail({ navigation, route }: ScreenProps<'IncidentDetail'>) {
+  const { hostId, incidentId } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useStoreDispatch();
+  const noteForm = useNoteForm();
+  const incident = useStoreSelector(state =>
+    selectRow(state, hostId, 'incidents', incidentId),
+  );
+  const outage = useStoreSelector(state =>
+    selectIncidentOutage(state, hostId, incidentId),
+  );
+  const isPermitted = useStoreSelector(state =>
+    selectHasPermission(state, hostId, 'incidents'),
+  );
+  const isRefreshing = useStoreSelector(
+    state => selectConnection(state, hostId).isRefreshing,
+  );
+  const desktopName = useStoreSelector(state =>
+    selectHosts(state).length > 1 ? selectHost(state, hostId)?.name : undefined,
+  );
+  const openIds =
+    incident && isPermitted
+      ? listOpenIncidentIds(outage?.incidents ?? [incident])
+      : [];
+
+  return (
+    <>
+      <DesktopFrame
+        hostId={hostId}
+        header={
+          <DetailHeader
+            title={t('incidents.detail.title')}
+            subtitle={desktopName}
+            onBack={navigation.goBack}
+            action={{
+              label: t('common.refresh'),
+              icon: RefreshCw,
+              busy: isRefreshing,
+              onPress: () => dispatch(refreshDesktop(hostId)),
+            }}
+          />
+        }
+        footer={
+          openIds.length > 0 && (
+            <AcknowledgeActions
+              hostId={hostId}
+              incidentId={incidentId}
+              openIds={openIds}
+            />
+          )
+        }
+      >
+        {incident ? (
+          <IncidentBody
+            hostId={hostId}
+            incident={incident}
+            outage={outage}
+            noteForm={isPermitted ? noteForm : null}
+          />
+        ) : (
+          <MissingIncident hostId={hostId} />
+        )}
+      </DesktopFrame>
+      <DiscardNoteDialog form={noteForm} />
+    </>
+  );
+}
+
+export function IncidentDetailScreen(props: ScreenProps<'IncidentDetail'>) {
+  const { hostId, incidentId } = props.route.params;
+  // The key keeps one incident's draft and timeline from carrying over to another's params.
+  return <IncidentDetail key={`${hostId}/${incidentId}`} {...props} />;
 }

@@ -1,20 +1,26 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StatusRow } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectRow } from '../../redux';
-import { getIncidentBadge, getIncidentTone } from './incident-appearance';
+import {
+  getIncidentBadge,
+  getIncidentTone,
+  joinDetails,
+} from './incident-appearance';
+import { useOpenIncident } from './useOpenIncident';
 import { useTimeLabel } from './useTimeLabel';
 
 interface IncidentRowProps {
   hostId: string;
   incidentId: string;
+  /** Called before navigating, so that an enclosing sheet can close. */
+  onOpen?: () => void;
 }
 
 /** A compact row that opens Incident Detail. Renders nothing for an incident that is not cached. */
-export function IncidentRow({ hostId, incidentId }: IncidentRowProps) {
+export function IncidentRow({ hostId, incidentId, onOpen }: IncidentRowProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openIncident = useOpenIncident(hostId);
   const formatTimeLabel = useTimeLabel();
   const incident = useStoreSelector(state =>
     selectRow(state, hostId, 'incidents', incidentId),
@@ -31,15 +37,13 @@ export function IncidentRow({ hostId, incidentId }: IncidentRowProps) {
     <StatusRow
       tone={getIncidentTone(incident)}
       title={incident.title}
-      subtitle={[nodeName, openedLabel].filter(Boolean).join(' · ')}
+      subtitle={joinDetails(nodeName, openedLabel)}
       status={badge.label}
       statusTone={badge.tone}
-      // `navigate` would replace the params of an Incident Detail that lists this row.
-      onPress={() =>
-        navigation.dispatch(
-          StackActions.push('IncidentDetail', { hostId, incidentId }),
-        )
-      }
+      onPress={() => {
+        onOpen?.();
+        openIncident(incidentId);
+      }}
     />
   );
 }

@@ -35,3 +35,31 @@ export function describeAcknowledgement(
     ? t('incidents.acknowledgedBy', { name })
     : t('incidents.status.acknowledged');
 }
+
+/** "mill-nas · Mill Street", from the parts that are present. */
+export function joinDetails(
+  ...details: (string | false | null | undefined)[]
+): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+/** "3 of 7 acknowledged", then "Acknowledged by" with every name. Null while all are open. */
+export function describeOutageAcknowledgement(
+  t: TFunction,
+  incidents: readonly Incident[],
+): string | null {
+  const acknowledged = incidents.filter(
+    ({ state }) => state === 'acknowledged',
+  );
+  if (acknowledged.length === 0) {
+    return null;
+  }
+  if (acknowledged.length < incidents.length) {
+    return t('incidents.outage.partlyAcknowledged', {
+      acknowledged: acknowledged.length,
+      total: incidents.length,
+    });
+  }
+  const names = new Set(acknowledged.map(({ ackBy }) => ackBy).filter(Boolean));
+  return describeAcknowledgement(t, Array.from(names).join(', '));
+}

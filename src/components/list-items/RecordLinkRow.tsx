@@ -1,0 +1,35 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../themes';
+import { Touchable } from '../buttons/Touchable';
+import { Icon } from '../graphics/Icon';
+import { Column } from '../layout/Column';
+import { joinLabels } from '../texts/join-labels';
+import { Text } from '../texts/Text';
+
+interface RecordLinkRowProps {
+  label: string;
+  value: string;
+  onPress: () => void;
+}
+
+/** A key and value that lead to the value's own screen. */
+export function RecordLinkRow({ label, value, onPress }: RecordLinkRowProps) {
+  return (
+    <Touchable
+      label={joinLabels(label, value)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Text tone="secondary">{label}</Text>
+      <Column fill>
+        <Text align="right">{value}</Text>
+      </Column>
+      <Icon icon={ChevronRight} size="small" tone="secondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+});

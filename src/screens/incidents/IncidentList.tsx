@@ -1,0 +1,127 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { List, Placeholder } from '../../components';
+import { useStoreDispatch, useStoreSelector } from '../../hooks';
+import {
+  refreshDesktop,
+  selectHasPermission,
+  selectNeedsAttention,
+  selectNodes,
+  selectPlaces,
+  selectResolvedGroups,
+  selectUnresolvedGroups,
+} from '../../redux';
+import {
+  listOpenIncidentIds,
+  searchIncidentGroups,
+  type IncidentListItem,
+  type SearchQuery,
+} from '../../utils';
+import { AcknowledgeAllButton } from './AcknowledgeAllButton';
+import { IncidentCard } from './IncidentCard';
+import { IncidentRow } from './IncidentRow';
+import { NoMatchesPlaceholder } from './NoMatchesPlaceholder';
+import { OutageCard } from './OutageCard';
+import { useOpenIncident } from './useOpenIncident';
+import { useScrollReset } from './useScrollReset';
+
+interface IncidentListProps {
+  hostId: string;
+  segment: keyof typeof GROUP_SELECTORS;
+  query: SearchQuery;
+  onClearSearch: () => void;
+}
+
+const GROUP_SELECTORS = {
+  open: selectUnresolvedGroups,
+  resolved: selectResolvedGroups,
+};
+
+function getItemKey(item: IncidentListItem): string {
+  return `${item.kind}:${item.kind === 'outage' ? item.root.id : item.incident.id}`;
+}
+
+function NoIncidentsPlaceholder({
+  hostId,
+  segment,
+}: Pick<IncidentListProps, 'hostId' | 'segment'>) {
+  const { t } = useTranslation();
+  // An empty list is not green while a node is down or the checks have expired.
+  const isAllClear = useStoreSelector(
+    state => segment === 'open' && !selectNeedsAttention(state, hostId),
+  );
+  return (
+    <Placeholder
+      kind="empty"
+      {...(isAllClear && { icon: CircleCheck, tone: 'ok' })}
+      title={t(`incidents.empty.${segment}.title`)}
+      reason={t(`incidents.empty.${segment}.reason`)}
+    />
+  );
+}
+
+export function IncidentList({
+  hostId,
+  segment,
+  query,
+  onClearSearch,
+}: IncidentListProps) {
+  const dispatch = useStoreDispatch();
+  const openIncident = useOpenIncident(hostId);
+  const listRef = useScrollReset<IncidentListItem>(query.foldedText);
+  const groups = useStoreSelector(state =>
+    GROUP_SELECTORS[segment](state, hostId),
+  );
+  const nodes = useStoreSelector(state => selectNodes(state, hostId));
+  const places = useStoreSelector(state => selectPlaces(state, hostId));
+  const canAcknowledge = useStoreSelector(state =>
+    selectHasPermission(state, hostId, 'incidents'),
+  );
+  const items = useMemo(
+    () => searchIncidentGroups(groups, query, nodes, places),
+    [groups, query, nodes, places],
+  );
+
+  function renderItem({ item }: { item: IncidentListItem }) {
+    if (item.kind === 'single') {
+      return (
+        <IncidentCard hostId={hostId} incident={item.incident} query={query} />
+      );
+    }
+    if (item.kind === 'outageMember') {
+      return <IncidentRow hostId={hostId} incidentId={item.incident.id} />;
+    }
+    const openIds = listOpenIncidentIds(item.incidents);
+    return (
+      <OutageCard
+        hostId={hostId}
+        outage={item}
+        onPress={openIncident}
+        footer={
+          canAcknowledge &&
+          openIds.length > 0 && (
+            <AcknowledgeAllButton hostId={hostId} incidentIds={openIds} />
+          )
+        }
+      />
+    );
+  }
+
+  return (
+    <List
+      ref={listRef}
+      data={items}
+      keyExtractor={getItemKey}
+      renderItem={renderItem}
+      onRefresh={() => dispatch(refreshDesktop(hostId))}
+      empty={
+        groups.length > 0 ? (
+          <NoMatchesPlaceholder onClearSearch={onClearSearch} />
+        ) : (
+          <NoIncidentsPlaceholder hostId={hostId} segment={segment} />
+        )
+      }
+    />
+  );
+}
