@@ -5,7 +5,12 @@ export interface AlertLedgerRow {
   messageKey: string;
   sentAtMs: number;
   /** The notification that announced it; null for history, which is silent. */
-  group: { key: string; channel: NotificationChannel } | null;
+  group: {
+    key: string;
+    channel: NotificationChannel;
+    /** The root of the message's outage when it was announced. */
+    outageRootId: string | null;
+  } | null;
 }
 
 /** Which of one desktop's messages are not news. It is stored apart from the disposable cache. */

@@ -15,6 +15,7 @@ const ledgerRowSchema = v.object({
     v.object({
       key: v.string(),
       channel: v.picklist(['critical', 'warning', 'info', 'silent']),
+      outageRootId: v.nullable(v.string()),
     }),
   ),
 });

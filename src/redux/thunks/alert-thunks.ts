@@ -1,12 +1,12 @@
 import type { AlertLedger, LocalNotification, PairedHost } from '../../types';
 import {
   createAlertLedger,
-  createLedgerRow,
   formatAlertContent,
   formatNotificationId,
   groupAlerts,
   isHostNotificationId,
   isNewAlertGroup,
+  listGroupLedgerRows,
   planAnnouncements,
   putLedgerRows,
   updateLedgerHistory,
@@ -93,13 +93,13 @@ function announceGroup(
       return;
     }
     const { key, channel } = group;
-    const alerts = [...group.announcedAlerts, ...group.newAlerts];
+    const alertCount = group.announcedAlerts.length + group.newAlerts.length;
     const isRedacted = getState().settings.appLock;
     const hasSeveralHosts = selectHosts(getState()).length > 1;
     const id = formatNotificationId('alert', host, isRedacted, key);
     const isDisplayed = displayedIds.includes(id);
     const wasShownButNotRecorded =
-      isDisplayed && isNewAlertGroup(group) && alerts.length === 1;
+      isDisplayed && isNewAlertGroup(group) && alertCount === 1;
     if (!wasShownButNotRecorded) {
       await dispatch(
         showNotification({
@@ -115,9 +115,7 @@ function announceGroup(
         }),
       );
     }
-    const rows = alerts.map(({ message }) =>
-      createLedgerRow(message, { key, channel }),
-    );
+    const rows = listGroupLedgerRows(group);
     dispatch(updateLedger(host, ledger => putLedgerRows(ledger, rows)));
     await persistence.flush();
   };
@@ -146,9 +144,12 @@ export function announceNewAlerts(host: PairedHost): Thunk<Promise<void>> {
       group => displayedIds.includes(getId(group)),
       freeSlotCount,
     );
-    for (const group of plan.groupsToShow) {
-      await dispatch(announceGroup(host, group, displayedIds));
-    }
+    const announcements = plan.groupsToShow.map(group =>
+      dispatch(announceGroup(host, group, displayedIds)),
+    );
+    // One failure blocks no other announcement, and all of them end before a retry can begin.
+    await Promise.allSettled(announcements);
+    await Promise.all(announcements);
 
     // No summary can include a notification whose messages have left the ledger or the cache.
     const knownIds = new Set(groups.map(getId));

@@ -32,7 +32,6 @@ export function WidgetSettingsScreen({
     >
       <ScrollBody>
         <UnsavedChangesBanner />
-        <WidgetPreviews />
         {isPaired ? (
           <WidgetPlacePicker />
         ) : (
@@ -41,6 +40,7 @@ export function WidgetSettingsScreen({
             onPress={() => navigation.navigate('Pairing')}
           />
         )}
+        <WidgetPreviews />
         <SummaryCard title={t('widgets.settings.addTitle')} gap="sm">
           <Text>{t(`widgets.settings.addSteps.${platform}`)}</Text>
           <Caption>{t('widgets.settings.freshness')}</Caption>

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../../constants';
 import type {
   AlertMessage,
   DesktopCache,
@@ -38,12 +39,24 @@ function getChannel(
   return incident?.severity ?? 'warning';
 }
 
+/** An incident opened well after `message` only shares its id, which a restored desktop has reused. */
+function findIncident(
+  message: AlertMessage,
+  cache: DesktopCache,
+): Incident | undefined {
+  const incident = findRow(cache.incidents.rows, message.incidentId);
+  const openedAtMs = Date.parse(incident?.openedAt ?? message.sentAt);
+  return openedAtMs - Date.parse(message.sentAt) > MINUTE_MS
+    ? undefined
+    : incident;
+}
+
 export function classifyAlert(
   message: AlertMessage,
   cache: DesktopCache,
 ): ClassifiedAlert {
   const nodes = cache.nodes.rows;
-  const incident = findRow(cache.incidents.rows, message.incidentId);
+  const incident = findIncident(message, cache);
   const node = incident && findRow(nodes, incident.nodeId);
   const isResolved = incident?.state === 'resolved';
   const root = node && !isResolved ? findOutageRoot(nodes, node) : null;

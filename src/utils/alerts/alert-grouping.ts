@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../constants';
 import type {
   AlertLedger,
+  AlertLedgerRow,
   DesktopCache,
   NotificationChannel,
 } from '../../types';
@@ -10,6 +11,7 @@ import {
   type ClassifiedAlert,
 } from './alert-classification';
 import {
+  createLedgerRow,
   getMessageKey,
   listMessagesSinceCutoff,
   listUnannouncedMessages,
@@ -113,11 +115,14 @@ export function groupAlerts(
       const alert = classifyAlert(message, cache);
       const group = groupByKey.get(storedGroup.key) ?? {
         ...createGroup(alert),
-        ...storedGroup,
+        key: storedGroup.key,
+        channel: storedGroup.channel,
       };
       group.announcedAlerts.push(alert);
       groupByKey.set(group.key, group);
-      index.addAlert(alert, group);
+      // The stored root, because a router that fails days after a node behind it is a new outage.
+      const outageRootId = alert.outageRootId && storedGroup.outageRootId;
+      index.addAlert({ ...alert, outageRootId }, group);
     }
   }
   const newAlerts = newMessages
@@ -130,6 +135,18 @@ export function groupAlerts(
     index.addAlert(alert, group);
   }
   return Array.from(groupByKey.values());
+}
+
+/** The rows that record `group` as announced. */
+export function listGroupLedgerRows({
+  key,
+  channel,
+  announcedAlerts,
+  newAlerts,
+}: AlertGroup): AlertLedgerRow[] {
+  return [...announcedAlerts, ...newAlerts].map(({ message, outageRootId }) =>
+    createLedgerRow(message, { key, channel, outageRootId }),
+  );
 }
 
 /** Whether the group began with an alert that is not yet announced, and so may sound. */

@@ -2,6 +2,7 @@ import { refreshAllDesktops, syncNotifications } from '../../../src/redux';
 import {
   buildMessage,
   buildNode,
+  HOUR_MS,
   toIsoTime,
   type Desktop,
   type WireIncident,
@@ -74,4 +75,17 @@ export async function startAlertApp(
     listDisplayed: () => app.controls.notifications.listDisplayed(),
     listScheduled: () => app.controls.notifications.listScheduled(),
   });
+}
+
+export async function startAppWithSharedClock() {
+  let offsetMs = 0;
+  const app = await startAlertApp({
+    now: () => Date.now() + offsetMs,
+    firstAllClearAt: Infinity,
+  });
+  function advanceHours(hourCount: number) {
+    offsetMs += hourCount * HOUR_MS;
+    app.controls.clock.advance(hourCount * HOUR_MS);
+  }
+  return { app, advanceHours };
 }

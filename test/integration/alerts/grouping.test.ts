@@ -1,5 +1,5 @@
 import { parseAppLink } from '../../../src/utils';
-import { buildMessage } from '../../desktop';
+import { buildIncident, buildMessage, toIsoTime } from '../../desktop';
 import { stopTestApps } from '../../support/test-app';
 import {
   buildMessages,
@@ -7,6 +7,7 @@ import {
   failNode,
   openIncident,
   startAlertApp,
+  startAppWithSharedClock,
 } from './alert-fixture';
 
 afterEach(stopTestApps);
@@ -93,6 +94,42 @@ test('an unrelated failure during an outage sounds', async () => {
     'router unreachable',
     'mill-nas unreachable',
   ]);
+});
+
+test('a router that fails hours after a node behind it sounds', async () => {
+  const { app, advanceHours } = await startAppWithSharedClock();
+  failNode(app.desktop, 'till-0');
+  await app.pollAndAnnounce();
+  advanceHours(3);
+  failNode(app.desktop, 'router');
+  await app.pollAndAnnounce();
+  expect(app.listAudible()).toHaveLength(2);
+});
+
+test('a node that goes down hours into another critical incident sounds', async () => {
+  const { app, advanceHours } = await startAppWithSharedClock();
+  openIncident(app.desktop, 'mill-nas');
+  await app.pollAndAnnounce();
+  advanceHours(3);
+  failNode(app.desktop, 'mill-nas');
+  await app.pollAndAnnounce();
+  expect(app.listAudible()).toHaveLength(2);
+});
+
+test('an outage sounds even if a restored desktop reuses the id of an earlier incident', async () => {
+  const { app, advanceHours } = await startAppWithSharedClock();
+  const incidentId = failNode(app.desktop, 'router');
+  await app.pollAndAnnounce();
+  advanceHours(3);
+  const sentAt = toIsoTime(app.controls.clock.getWallTimeMs());
+  app.desktop.startNewEpoch({
+    incidents: [
+      buildIncident({ id: incidentId, nodeId: 'router', openedAt: sentAt }),
+    ],
+    messages: [buildMessage({ incidentId, sentAt })],
+  });
+  await app.pollAndAnnounce();
+  expect(app.listAudible()).toHaveLength(2);
 });
 
 test('the recovery of an outage is one silent notification', async () => {

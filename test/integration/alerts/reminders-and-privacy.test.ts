@@ -4,25 +4,15 @@ import {
   syncNotifications,
   unpairDesktop,
 } from '../../../src/redux';
-import { HOUR_MS } from '../../desktop';
 import { startTestDesktop, stopTestApps } from '../../support/test-app';
 import { waitUntil } from '../../support/wait-until';
-import { failNode, startAlertApp } from './alert-fixture';
+import {
+  failNode,
+  startAlertApp,
+  startAppWithSharedClock,
+} from './alert-fixture';
 
 afterEach(stopTestApps);
-
-async function startAppWithSharedClock() {
-  let offsetMs = 0;
-  const app = await startAlertApp({
-    now: () => Date.now() + offsetMs,
-    firstAllClearAt: Infinity,
-  });
-  function advanceHours(hourCount: number) {
-    offsetMs += hourCount * HOUR_MS;
-    app.controls.clock.advance(hourCount * HOUR_MS);
-  }
-  return { app, advanceHours };
-}
 
 describe('the contact reminder', () => {
   test('appears once, 26 hours after the last contact, however many refreshes fail', async () => {

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import type { AlertLedger, DesktopCache } from '../../../src/types';
 import {
   createAlertLedger,
-  createLedgerRow,
   EMPTY_DESKTOP_CACHE,
   groupAlerts,
+  listGroupLedgerRows,
   MAX_ALERT_LEDGER_ROWS,
   mergeMessages,
   parseRows,
@@ -70,14 +70,7 @@ function createAnnouncer(
       () => false,
       20,
     );
-    for (const { key, channel, newAlerts } of groupsToShow) {
-      ledger = putLedgerRows(
-        ledger,
-        newAlerts.map(({ message }) =>
-          createLedgerRow(message, { key, channel }),
-        ),
-      );
-    }
+    ledger = putLedgerRows(ledger, groupsToShow.flatMap(listGroupLedgerRows));
     return groupsToShow.flatMap(group =>
       group.newAlerts.map(({ message }) => message.id),
     );
@@ -162,8 +155,17 @@ test.each([
         ),
       ],
       [
-        buildIncident({ id: 'a', nodeId: 'a', severity: firstSeverity }),
-        buildIncident({ id: 'b', nodeId: 'b' }),
+        buildIncident({
+          id: 'a',
+          openedAt: toIsoTime(PAIRED_AT_MS),
+          nodeId: 'a',
+          severity: firstSeverity,
+        }),
+        buildIncident({
+          id: 'b',
+          openedAt: toIsoTime(PAIRED_AT_MS),
+          nodeId: 'b',
+        }),
       ],
     );
     deliverMessages([buildMessageAt('a', 0)]);
