@@ -4,7 +4,7 @@ import type { PreviewClient } from '../preview-client';
 // Long enough to see the app leave the foreground.
 const SHORTCUT_DURATION_MS = 800;
 
-export type ShortcutBehavior = 'connects' | 'doesNothing' | 'isMissing';
+type ShortcutBehavior = 'connects' | 'doesNothing' | 'isMissing';
 
 /** Plays the iOS Shortcuts app, including its x-callback-url replies. */
 export function simulateShortcutsApp(

@@ -14,7 +14,7 @@ export function PhoneSection({ panel }: PanelProps) {
       </div>
       {app ? (
         <>
-          <SurroundingsCard panel={panel} app={app} />
+          <SurroundingsCard panel={panel} />
           <AppCard panel={panel} app={app} />
           <PermissionsCard panel={panel} app={app} />
           <ClockCard panel={panel} app={app} />

@@ -1,7 +1,7 @@
 import { Card, Select, Switch } from './controls';
-import type { PhonePanelProps } from './usePanel';
+import type { PanelProps } from './usePanel';
 
-export function SurroundingsCard({ panel }: PhonePanelProps) {
+export function SurroundingsCard({ panel }: PanelProps) {
   const { runAction } = panel;
   const { network, camera, desktops } = panel.status;
   const [firstDesktop, secondDesktop] = desktops.map(

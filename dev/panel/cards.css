@@ -105,8 +105,14 @@
 
 .widget-figures {
   display: flex;
-  flex-wrap: wrap;
-  gap: 0 10px;
+  justify-content: space-between;
+  align-self: stretch;
+  gap: 4px;
+  white-space: nowrap;
+}
+
+.widget-figures small {
+  font-size: 10px;
 }
 
 .widget-figures strong {

@@ -5,7 +5,7 @@ import type { PreviewClient } from '../preview-client';
 
 const POLL_INTERVAL_MS = 400;
 
-export interface Panel {
+interface Panel {
   status: PreviewStatus;
   isRealNetwork: boolean;
   /** Undefined while the app starts. */

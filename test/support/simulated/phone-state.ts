@@ -13,7 +13,7 @@ import type {
 export type StorageOperation = 'open' | 'read' | 'write';
 export type SecretsOperation = 'read' | 'write';
 
-export interface ScheduledNotification {
+interface ScheduledNotification {
   notification: LocalNotification;
   wallTimeMs: number;
 }
