@@ -12,6 +12,7 @@ export * from './reducers/shell-hosts-slice';
 export * from './selectors/alert-selectors';
 export * from './selectors/command-selectors';
 export * from './selectors/desktop-selectors';
+export * from './selectors/fleet-selectors';
 export * from './selectors/incident-selectors';
 export * from './selectors/scan-selectors';
 export * from './selectors/session-selectors';

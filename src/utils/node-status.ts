@@ -18,7 +18,7 @@ export const HEALTH_RANK: Record<Health, number> = {
   ok: 3,
 };
 
-const HEALTH_WORST_FIRST: readonly Health[] = [
+export const HEALTH_WORST_FIRST: readonly Health[] = [
   'down',
   'warning',
   'unknown',

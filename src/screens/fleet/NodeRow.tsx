@@ -1,0 +1,63 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusRow } from '../../components';
+import { useStoreSelector } from '../../hooks';
+import { selectAreChecksExpired, selectRow } from '../../redux';
+import type { FleetNode } from '../../types';
+import { getNodeStatus } from '../../utils';
+import { joinDetails } from './join-details';
+import { useDowntimeLabel } from './useDowntimeLabel';
+import { useMuteLabel } from './useMuteLabel';
+
+interface NodeRowProps {
+  hostId: string;
+  node: FleetNode;
+  /** Leaves out the place's name, in a list of one place. */
+  hidePlace?: boolean;
+}
+
+function NodeRowContent({ hostId, node, hidePlace }: NodeRowProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const placeName = useStoreSelector(
+    state => selectRow(state, hostId, 'places', node.placeId)?.name,
+  );
+  const status = useStoreSelector(state =>
+    getNodeStatus(node, selectAreChecksExpired(state, hostId)),
+  );
+  const downtimeLabel = useDowntimeLabel(hostId, node);
+  const muteLabel = useMuteLabel(node);
+
+  function describeNode(): string {
+    const reportedStatus = getNodeStatus(node, false);
+    if (status !== reportedStatus) {
+      return t('fleet.node.lastReported', {
+        status: t(`common.status.${reportedStatus}`),
+      });
+    }
+    if (node.reachability === 'viaMesh') {
+      return t('fleet.node.viaMesh');
+    }
+    return downtimeLabel ?? t(`common.nodeKind.${node.kind}`);
+  }
+
+  return (
+    <StatusRow
+      tone={status}
+      title={node.name}
+      subtitle={joinDetails(!hidePlace && placeName, describeNode(), muteLabel)}
+      subtitleIcon={muteLabel ? BellOff : undefined}
+      status={t(`common.status.${status}`)}
+      // `navigate` would replace the params of a Node Detail that lists this row.
+      onPress={() =>
+        navigation.dispatch(
+          StackActions.push('NodeDetail', { hostId, nodeId: node.id }),
+        )
+      }
+    />
+  );
+}
+
+export const NodeRow = memo(NodeRowContent);

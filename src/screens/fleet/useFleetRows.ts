@@ -1,0 +1,63 @@
+import { useDeferredValue, useMemo } from 'react';
+import { useStoreSelector } from '../../hooks';
+import {
+  selectAreChecksExpired,
+  selectNodes,
+  selectPlaces,
+  selectPlaceSummaries,
+} from '../../redux';
+import type { FleetNode, Health } from '../../types';
+import {
+  foldText,
+  filterNodesByHealth,
+  filterPlaceSummaries,
+  searchNodes,
+  type PlaceSummary,
+} from '../../utils';
+import { useSortedNodes } from './useSortedNodes';
+
+export interface FleetView {
+  segment: 'nodes' | 'places';
+  health: Health | null;
+  /** Null while the search field is closed. */
+  searchText: string | null;
+}
+
+export type FleetRow = FleetNode | PlaceSummary;
+
+/** The sorted and filtered rows of the selected segment. */
+export function useFleetRows(
+  hostId: string,
+  { segment, health, searchText }: FleetView,
+): readonly FleetRow[] {
+  const nodes = useSortedNodes(
+    useStoreSelector(state => selectNodes(state, hostId)),
+  );
+  const places = useStoreSelector(state => selectPlaces(state, hostId));
+  const areChecksExpired = useStoreSelector(state =>
+    selectAreChecksExpired(state, hostId),
+  );
+  // Summarising visits every node, so it runs only for the segment that shows the result.
+  const placeSummaries = useStoreSelector(state =>
+    segment === 'places' ? selectPlaceSummaries(state, hostId) : null,
+  );
+  const deferredSearchText = useDeferredValue(searchText ?? '');
+
+  return useMemo(() => {
+    const query = foldText(deferredSearchText).split(' ').filter(Boolean);
+    return placeSummaries
+      ? filterPlaceSummaries(placeSummaries, health, query)
+      : searchNodes(
+          filterNodesByHealth(nodes, health, areChecksExpired),
+          places,
+          query,
+        );
+  }, [
+    areChecksExpired,
+    deferredSearchText,
+    health,
+    nodes,
+    placeSummaries,
+    places,
+  ]);
+}
