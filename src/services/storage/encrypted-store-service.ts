@@ -4,6 +4,8 @@ import type { KeyValueStore, Phone } from '../../types';
 const ENCRYPTION_KEY_NAME = 'storage-key';
 // MMKV takes exactly 32 characters, which is base64 of 24 bytes.
 const ENCRYPTION_KEY_BYTES = 24;
+// MMKV opens a file that it cannot decrypt as an empty store, which must not pass for a new install.
+const MARKER_KEY = 'created';
 
 /** Opens the app's store, or creates it on first launch. Rejects rather than replace a store. */
 export async function openEncryptedStore({
@@ -18,7 +20,13 @@ export async function openEncryptedStore({
         `The store exists, but keychain item "${ENCRYPTION_KEY_NAME}" does not`,
       );
     }
-    return storage.open(encryptionKey);
+    const store = storage.open(encryptionKey);
+    if (store.read(MARKER_KEY) === null) {
+      throw new Error(
+        `The store exists, but its "${MARKER_KEY}" entry does not`,
+      );
+    }
+    return store;
   }
   // Keychain items outlive an erase, and on iOS a reinstall.
   await Promise.all(
@@ -28,5 +36,7 @@ export async function openEncryptedStore({
     device.getRandomBytes(ENCRYPTION_KEY_BYTES),
   );
   await secrets.write(ENCRYPTION_KEY_NAME, encryptionKey, 'afterFirstUnlock');
-  return storage.open(encryptionKey);
+  const store = storage.open(encryptionKey);
+  store.write(MARKER_KEY, 'true');
+  return store;
 }

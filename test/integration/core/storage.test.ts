@@ -46,6 +46,7 @@ test.each(['cache', 'cache/1'])(
 test.each([
   ['storage reads fail', controls => controls.storage.setFailures(['read'])],
   ['the keychain fails', controls => controls.secrets.setFailures(['read'])],
+  ['the store opens empty', controls => controls.storage.clearEntries()],
   ['the encryption key is gone', controls => controls.secrets.clearItems()],
   [
     'the pairings are corrupt',

@@ -70,6 +70,7 @@ export function simulateStorage(
     setEntry(key: string, value: string) {
       entries.set(key, value);
     },
+    clearEntries: () => entries.clear(),
     listWrites: () => [...writes],
     getWrittenByteCount: () =>
       writes.reduce((total, write) => total + write.byteCount, 0),
