@@ -3,6 +3,7 @@ export * from './useCommand';
 export * from './useConnectionSummary';
 export * from './useCopyText';
 export * from './useDesktopRead';
+export * from './useDevicePermission';
 export * from './useDiscoveryScan';
 export * from './useLocalNetworkAccess';
 export * from './useLocationAccess';

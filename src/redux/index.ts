@@ -25,6 +25,7 @@ export * from './thunks/background-thunks';
 export * from './thunks/change-thunks';
 export * from './thunks/command-thunks';
 export * from './thunks/detail-thunks';
+export * from './thunks/local-network-thunks';
 export * from './thunks/message-log-thunks';
 export * from './thunks/message-sync-thunks';
 export * from './thunks/notification-thunks';

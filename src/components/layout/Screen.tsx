@@ -40,7 +40,13 @@ export function Screen({
       ]}
     >
       {header}
-      {toolbar ? <View style={styles.bar}>{toolbar}</View> : null}
+      {toolbar ? (
+        <View style={[styles.bar, styles.toolbar]}>
+          {/* The gap after this view is the top padding, so a toolbar that renders nothing has no height. */}
+          <View />
+          {toolbar}
+        </View>
+      ) : null}
       <BottomInsetContext value={footer ? 0 : bottomInset}>
         {children}
       </BottomInsetContext>
@@ -56,4 +62,5 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.page, flex: 1 },
   bar: { ...CONTENT_COLUMN_STYLE, gap: spacing.md, paddingTop: spacing.md },
+  toolbar: { paddingTop: 0 },
 }));

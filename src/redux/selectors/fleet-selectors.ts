@@ -1,14 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { Incident } from '../../types';
-import { groupByKey, isNodeMuted } from '../../utils';
+import { findRow, groupByKey, isNodeMuted, sortByUrgency } from '../../utils';
 import type { StoreState } from '../store/store-types';
 import {
   selectCache,
   selectIncidents,
   selectIsFresh,
   selectNodes,
+  selectRows,
 } from './desktop-selectors';
 import { selectNowMs } from './session-selectors';
+import { selectSiteNodes } from './site-selectors';
 
 const NO_INCIDENTS: readonly Incident[] = [];
 
@@ -43,3 +45,25 @@ export function selectMutedNodeCount(
   const nodes = selectNodesWithMuteByPlaceId(state, hostId).get(placeId) ?? [];
   return nodes.filter(node => isNodeMuted(node, selectNowMs(state))).length;
 }
+
+/** The unresolved incidents of a place's nodes, most urgent first, then their attention items. */
+export const selectPlaceIssues = createSelector(
+  [
+    selectSiteNodes,
+    selectIncidents,
+    (state: StoreState, hostId: string) =>
+      selectRows(state, hostId, 'attention'),
+  ],
+  (nodes, incidents, attentionItems) => {
+    const isAtPlace = ({ nodeId }: { nodeId: string | null }) =>
+      findRow(nodes, nodeId) !== undefined;
+    return [
+      ...sortByUrgency(
+        incidents.filter(
+          incident => incident.state !== 'resolved' && isAtPlace(incident),
+        ),
+      ),
+      ...attentionItems.filter(isAtPlace),
+    ];
+  },
+);

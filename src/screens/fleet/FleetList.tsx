@@ -10,6 +10,7 @@ import {
 import { useStoreDispatch, useStoreSelector } from '../../hooks';
 import { refreshDesktop, selectHealthCounts } from '../../redux';
 import { NotificationOffer } from '../alerts/NotificationOffer';
+import { useScrollReset } from '../incidents/useScrollReset';
 import { AppLockOffer } from '../lock/AppLockOffer';
 import { AttentionStrip } from './AttentionStrip';
 import { HealthFigures } from './HealthFigures';
@@ -35,6 +36,7 @@ export function FleetList({ hostId, view, onChangeView }: FleetListProps) {
   const counts = useStoreSelector(state => selectHealthCounts(state, hostId));
   const rows = useFleetRows(hostId, view);
   const { segment, health, searchText } = view;
+  const listRef = useScrollReset<FleetRow>(searchText ?? '');
   const renderRow = useCallback(
     ({ item }: { item: FleetRow }) =>
       'place' in item ? (
@@ -97,6 +99,7 @@ export function FleetList({ hostId, view, onChangeView }: FleetListProps) {
 
   return (
     <List
+      ref={listRef}
       data={rows}
       keyExtractor={getRowKey}
       renderItem={renderRow}

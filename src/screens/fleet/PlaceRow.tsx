@@ -23,7 +23,7 @@ export function PlaceRow({
   );
   const { down, warning, unknown, ok } = counts;
   const subtitle = joinDetails(
-    t('fleet.place.nodes', { count: down + warning + unknown + ok }),
+    down + warning + unknown === 0 && t('fleet.place.nodes', { count: ok }),
     down > 0 && t('fleet.place.down', { count: down }),
     warning > 0 && t('fleet.place.warning', { count: warning }),
     unknown > 0 && t('fleet.place.unknown', { count: unknown }),

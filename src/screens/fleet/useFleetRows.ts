@@ -8,7 +8,7 @@ import {
 } from '../../redux';
 import type { FleetNode, Health } from '../../types';
 import {
-  foldText,
+  compileSearchQuery,
   filterNodesByHealth,
   filterPlaceSummaries,
   searchNodes,
@@ -44,7 +44,7 @@ export function useFleetRows(
   const deferredSearchText = useDeferredValue(searchText ?? '');
 
   return useMemo(() => {
-    const query = foldText(deferredSearchText).split(' ').filter(Boolean);
+    const query = compileSearchQuery(deferredSearchText);
     return placeSummaries
       ? filterPlaceSummaries(placeSummaries, health, query)
       : searchNodes(

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,14 +17,15 @@ import { createFleetResetAction } from './reset-to-fleet';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
+  const isFocused = useIsFocused();
   const isPaired = useStoreSelector(state => selectHosts(state).length > 0);
 
   // A pairing can complete after the user has gone back to this screen.
   useEffect(() => {
-    if (isPaired) {
+    if (isPaired && isFocused) {
       navigation.dispatch(createFleetResetAction());
     }
-  }, [isPaired, navigation]);
+  }, [isFocused, isPaired, navigation]);
 
   function openNetworkCheck() {
     dispatch(promptAnswered('welcome'));

@@ -4,7 +4,7 @@ import {
   getStatusHealth,
   type PlaceSummary,
 } from '../node-status';
-import { foldText } from '../text-folding';
+import { matchesSearchQuery, type SearchQuery } from '../search-query';
 
 export function filterNodesByHealth(
   nodes: readonly FleetNode[],
@@ -23,20 +23,18 @@ export function filterNodesByHealth(
 export function searchNodes(
   nodes: readonly FleetNode[],
   places: readonly Place[],
-  query: readonly string[],
+  query: SearchQuery,
 ): readonly FleetNode[] {
-  return query.reduce((candidates, word) => {
+  return query.patterns.reduce((candidates, pattern) => {
     const matchingPlaceIds = new Set<string | null>(
-      places
-        .filter(place => foldText(place.name).includes(word))
-        .map(place => place.id),
+      places.filter(place => pattern.test(place.name)).map(place => place.id),
     );
     return candidates.filter(
       node =>
         matchingPlaceIds.has(node.placeId) ||
-        foldText(node.name).includes(word) ||
-        foldText(node.lanAddress ?? '').includes(word) ||
-        foldText(node.meshAddress ?? '').includes(word),
+        pattern.test(node.name) ||
+        pattern.test(node.lanAddress ?? '') ||
+        pattern.test(node.meshAddress ?? ''),
     );
   }, nodes);
 }
@@ -45,11 +43,11 @@ export function searchNodes(
 export function filterPlaceSummaries(
   summaries: readonly PlaceSummary[],
   health: Health | null,
-  query: readonly string[],
+  query: SearchQuery,
 ): PlaceSummary[] {
   return summaries.filter(
     ({ place, counts }) =>
       (health === null || counts[health] > 0) &&
-      query.every(word => foldText(place.name).includes(word)),
+      matchesSearchQuery(place.name, query),
   );
 }
