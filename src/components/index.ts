@@ -37,6 +37,7 @@ export * from './inputs/SegmentedControl';
 export * from './inputs/Switch';
 export * from './inputs/TextField';
 export * from './layout/Column';
+export * from './layout/Concealable';
 export * from './layout/Divider';
 export * from './layout/FixedBody';
 export * from './layout/FormBody';

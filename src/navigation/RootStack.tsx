@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { Fragment, type ReactNode } from 'react';
 import { useStoreSelector } from '../hooks';
 import { selectIsPromptAnswered } from '../redux';
 import {
@@ -35,6 +36,20 @@ import { MainTabs } from './MainTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** `navigate` to the current route only replaces its params, so other ids must remount the screen. */
+function renderKeyedScreen({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactNode;
+}) {
+  const ids = Object.entries(route.params ?? {})
+    .filter(([name]) => name.endsWith('Id'))
+    .sort();
+  return <Fragment key={JSON.stringify(ids)}>{children}</Fragment>;
+}
+
 export function RootStack() {
   const hasSeenWelcome = useStoreSelector(state =>
     selectIsPromptAnswered(state, 'welcome'),
@@ -43,6 +58,7 @@ export function RootStack() {
     <Stack.Navigator
       initialRouteName={hasSeenWelcome ? 'Tabs' : 'Welcome'}
       screenOptions={{ headerShown: false }}
+      screenLayout={renderKeyedScreen}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

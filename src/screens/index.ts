@@ -7,6 +7,8 @@ export * from './fleet/PlaceDetailScreen';
 export * from './help/HelpScreen';
 export * from './incidents/IncidentDetailScreen';
 export * from './incidents/IncidentsScreen';
+export * from './lock/LockScreen';
+export * from './lock/StorageFailureScreen';
 export * from './operations/NeedsAttentionScreen';
 export * from './operations/OperationsScreen';
 export * from './operations/PowerScreen';

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useTheme } from '../../themes';
+import { Concealable } from '../layout/Concealable';
 import { StaleContent } from '../layout/StaleContent';
 
 interface ModalLayerProps {
@@ -41,7 +42,9 @@ export function ModalLayer({
           style={[StyleSheet.absoluteFill, { backgroundColor }, fadeStyle]}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <StaleContent isStale={false}>{children}</StaleContent>
+          <Concealable>
+            <StaleContent isStale={false}>{children}</StaleContent>
+          </Concealable>
         </KeyboardAvoidingView>
       </View>
     </GestureHandlerRootView>

@@ -14,6 +14,7 @@ interface SessionState {
   startup: 'loading' | 'failed' | 'ready';
   hasUnsavedChanges: boolean;
   lifecycle: LifecycleState;
+  /** Set until the app is active again, so that a moment of `inactive` does not restart the timeout. */
   backgroundedAtElapsedMs: number | null;
   /** The app is locked while App Lock is on and this is false. */
   isAuthenticated: boolean;
@@ -58,8 +59,11 @@ export const sessionSlice = createSlice({
         state.isAuthenticated = false;
         state.lockCount += 1;
       }
-      state.backgroundedAtElapsedMs =
-        lifecycle === 'background' ? (backgroundedAt ?? clock.elapsedMs) : null;
+      if (lifecycle === 'background') {
+        state.backgroundedAtElapsedMs ??= clock.elapsedMs;
+      } else if (lifecycle === 'active') {
+        state.backgroundedAtElapsedMs = null;
+      }
       state.lifecycle = lifecycle;
       state.clock = clock;
     },

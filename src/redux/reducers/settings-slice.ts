@@ -19,7 +19,13 @@ const settingsSchema = v.object({
   terminalFontSize: v.number(),
   /** One-time screens and offers that the user has already answered. */
   answeredPrompts: v.array(
-    v.picklist(['welcome', 'appLock', 'notifications', 'localNetwork']),
+    v.picklist([
+      'welcome',
+      'appLock',
+      'notifications',
+      'localNetwork',
+      'vpnGuide',
+    ]),
   ),
 });
 

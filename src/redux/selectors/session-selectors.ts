@@ -12,6 +12,10 @@ export const selectIsLocked = (state: StoreState) =>
   !selectIsReady(state) ||
   (state.settings.appLock && !state.session.isAuthenticated);
 
+/** True from entering the background until the app is active, when it may turn out to be locked. */
+export const selectIsConcealed = (state: StoreState) =>
+  state.settings.appLock && state.session.backgroundedAtElapsedMs !== null;
+
 /** Whether the app is locked, or has been at any time since `lockCount` was read. */
 export const selectHasLockedSince = (state: StoreState, lockCount: number) =>
   selectIsLocked(state) ||

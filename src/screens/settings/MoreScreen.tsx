@@ -1,3 +1,112 @@
-export function MoreScreen() {
-  return null;
+import History from 'lucide-react-native/icons/history';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import Settings from 'lucide-react-native/icons/settings';
+import SquareTerminal from 'lucide-react-native/icons/square-terminal';
+import { useTranslation } from 'react-i18next';
+import {
+  Avatar,
+  Column,
+  Screen,
+  ScrollBody,
+  SettingsRow,
+  Text,
+} from '../../components';
+import { useStoreSelector } from '../../hooks';
+import {
+  selectHasPermission,
+  selectHosts,
+  selectNetworkReport,
+} from '../../redux';
+import type { TabScreenProps } from '../../types';
+import { SCAN_ICONS } from '../tools/scan-icons';
+import { VpnRow } from '../vpn/VpnRow';
+import { SettingsSection } from './SettingsSection';
+
+function PairingSummary() {
+  const { t } = useTranslation();
+  const hosts = useStoreSelector(selectHosts).filter(host => !host.pairingLoss);
+  const [firstHost] = hosts;
+  return (
+    <Column gap="xs" align="center">
+      <Avatar size="large" tone={firstHost ? 'ok' : 'unknown'} />
+      <Text variant="figure" role="heading">
+        {t('common.appName')}
+      </Text>
+      <Text variant="caption" tone="secondary" align="center">
+        {firstHost
+          ? t('settings.more.pairedWith', {
+              count: hosts.length,
+              name: firstHost.name,
+            })
+          : t('settings.more.notPaired')}
+      </Text>
+    </Column>
+  );
+}
+
+export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
+  const { t } = useTranslation();
+  const isPaired = useStoreSelector(state => selectHosts(state).length > 0);
+  const hasShellAccess = useStoreSelector(state =>
+    selectHosts(state).some(({ id }) =>
+      selectHasPermission(state, id, 'shell'),
+    ),
+  );
+  const wifiName = useStoreSelector(
+    state => selectNetworkReport(state)?.wifiName,
+  );
+  return (
+    <Screen>
+      <ScrollBody gap="sm">
+        <PairingSummary />
+        <SettingsSection title={t('settings.more.network')}>
+          <SettingsRow
+            icon={SCAN_ICONS.network}
+            label={t('scans.kind.network')}
+            value={wifiName ?? undefined}
+            onPress={() => navigation.navigate('NetworkCheck')}
+          />
+          <SettingsRow
+            icon={SCAN_ICONS.discovery}
+            label={t('scans.kind.discovery')}
+            onPress={() => navigation.navigate('Discovery')}
+          />
+          <SettingsRow
+            icon={SCAN_ICONS.ports}
+            label={t('scans.kind.ports')}
+            onPress={() => navigation.navigate('PortCheck')}
+          />
+          <SettingsRow
+            icon={History}
+            label={t('scans.history.title')}
+            onPress={() => navigation.navigate('ScanHistory')}
+          />
+        </SettingsSection>
+        {isPaired && (
+          <SettingsSection title={t('settings.more.remoteAccess')}>
+            {hasShellAccess && (
+              <SettingsRow
+                icon={SquareTerminal}
+                label={t('settings.more.shell')}
+                onPress={() => navigation.navigate('ShellHosts')}
+              />
+            )}
+            <VpnRow />
+          </SettingsSection>
+        )}
+        <Column gap="none">
+          <SettingsRow
+            icon={Settings}
+            label={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <SettingsRow
+            icon={LifeBuoy}
+            label={t('settings.more.help')}
+            onPress={() => navigation.navigate('Help')}
+          />
+        </Column>
+      </ScrollBody>
+    </Screen>
+  );
 }
