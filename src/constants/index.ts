@@ -6,4 +6,5 @@ export * from './durations';
 export * from './incident-limits';
 export * from './ports';
 export * from './scan-limits';
+export * from './shell-defaults';
 export * from './shell-limits';

@@ -10,6 +10,7 @@ import { selectHosts } from '../selectors/desktop-selectors';
 import { selectIsReady } from '../selectors/session-selectors';
 import type { Thunk } from '../store/store-types';
 import { tickClock } from './phone-thunks';
+import { removeUnusedShellSecrets } from './shell-host-thunks';
 
 /** Marks pairings whose key is gone, and removes keys whose pairing is gone. */
 function reconcileDeviceKeys(): Thunk<Promise<void>> {
@@ -49,6 +50,7 @@ export function loadStoredState(): Thunk<Promise<void>> {
         return;
       }
       await dispatch(reconcileDeviceKeys());
+      await dispatch(removeUnusedShellSecrets());
       dispatch(tickClock());
       dispatch(startupChanged('ready'));
     });
