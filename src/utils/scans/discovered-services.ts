@@ -28,8 +28,8 @@ const MAX_TXT_LENGTH = 1300;
 const MAX_ADDRESS_COUNT = 16;
 
 // Control characters, and the direction marks with which one name can pose as another.
-// eslint-disable-next-line no-control-regex
 const UNSAFE_CHARACTERS =
+  // eslint-disable-next-line no-control-regex
   /[\u0000-\u001f\u007f-\u009f\u061c\u200e\u200f\u2028-\u202e\u2066-\u2069]/g;
 const BARE_HOST = /^[\w.:%-]+$/;
 // RFC 3986 path and query characters.
