@@ -1,4 +1,3 @@
-import { groupByKey } from './arrays';
 import { normalizeTypedText } from './host-input';
 import { foldText } from './text-folding';
 
@@ -47,7 +46,7 @@ const OPTIONAL_MARKS = '[\\u0300-\\u036f]*';
 // Each range is a native text span, and a message may have 100,000 characters.
 const MAX_RANGES_PER_WORD = 200;
 
-let variantsByCharacter: ReadonlyMap<string, string[]> | undefined;
+let variantsByCharacter: ReadonlyMap<string, string> | undefined;
 
 function foldQueryText(text: string): string {
   return Array.from(
@@ -58,23 +57,26 @@ function foldQueryText(text: string): string {
     .normalize('NFC');
 }
 
-function buildVariantTable(): Map<string, string[]> {
+function buildVariantTable(): Map<string, string> {
   const characters = Object.keys(PLAIN_EQUIVALENTS);
   for (const [firstCode, lastCode] of ACCENTED_CODE_RANGES) {
     for (let code = firstCode; code <= lastCode; code++) {
       characters.push(String.fromCharCode(code));
     }
   }
-  return groupByKey(characters, character => {
-    const folded = foldText(character);
-    return PLAIN_EQUIVALENTS[folded] ?? folded;
+  // Folded in one call, because Hermes calls into the platform for each non-ASCII string.
+  const foldedCharacters = foldQueryText(characters.join('\n')).split('\n');
+  const table = new Map<string, string>();
+  foldedCharacters.forEach((folded, index) => {
+    table.set(folded, `${table.get(folded) ?? ''}${characters[index]}`);
   });
+  return table;
 }
 
 function buildCharacterSource(character: string): string {
   variantsByCharacter ??= buildVariantTable();
-  const variants = variantsByCharacter.get(character) ?? [];
-  const members = [character, character.toUpperCase(), ...variants].join('');
+  const variants = variantsByCharacter.get(character) ?? '';
+  const members = character + character.toUpperCase() + variants;
   const source = `[${members.replace(/[\\\]^-]/g, '\\$&')}]${OPTIONAL_MARKS}`;
   // Hangul and kana, which macOS file names hold decomposed.
   const decomposed = character.normalize('NFD');
@@ -101,13 +103,7 @@ export function matchesSearchQuery(
   text: string,
   { patterns }: SearchQuery,
 ): boolean {
-  // An indexed loop: without a JIT, a callback or an iterator costs as much as the match.
-  for (let index = 0; index < patterns.length; index++) {
-    if (!patterns[index]!.test(text)) {
-      return false;
-    }
-  }
-  return true;
+  return patterns.every(pattern => pattern.test(text));
 }
 
 /** Sorted, non-overlapping UTF-16 ranges of `text`; `end` is exclusive. */

@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import moment from 'moment';
 import { MAX_STORED_MESSAGES } from '../../constants';
+import type { CommandRecord } from '../../types';
 import {
   groupIncidents,
   isEveryNodeDown,
@@ -14,6 +15,7 @@ import {
   selectIncidents,
   selectNodes,
   selectPlaceSummaries,
+  selectRow,
 } from './desktop-selectors';
 import { selectNowMs } from './session-selectors';
 
@@ -62,6 +64,20 @@ export function selectIsPlaceDown(
 ): boolean {
   return selectPlaceSummaries(state, hostId).some(
     ({ place, counts }) => place.id === placeId && isEveryNodeDown(counts),
+  );
+}
+
+/** A failed acknowledgement of incidents that are no longer open, for which "Calls continue" is false. */
+export function selectIsAcknowledgementObsolete(
+  state: StoreState,
+  { command, outcome }: CommandRecord,
+): boolean {
+  return (
+    command.kind === 'acknowledge' &&
+    Boolean(outcome?.failure) &&
+    command.incidentIds.every(
+      id => selectRow(state, command.hostId, 'incidents', id)?.state !== 'open',
+    )
   );
 }
 

@@ -4,7 +4,11 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
 import { useStoreDispatch, useStoreSelector } from '../../hooks';
-import { commandNoticeDismissed, selectCommandRecords } from '../../redux';
+import {
+  commandNoticeDismissed,
+  selectCommandRecords,
+  selectIsAcknowledgementObsolete,
+} from '../../redux';
 import type { CommandOutcome } from '../../types';
 import { describeCommand } from './command-wording';
 
@@ -42,7 +46,11 @@ export function CommandNotice() {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const record = useStoreSelector(state =>
-    selectCommandRecords(state).find(({ hasNotice }) => hasNotice),
+    selectCommandRecords(state).find(
+      candidate =>
+        candidate.hasNotice &&
+        !selectIsAcknowledgementObsolete(state, candidate),
+    ),
   );
   if (!record?.outcome) {
     return null;

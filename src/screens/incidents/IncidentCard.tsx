@@ -13,11 +13,11 @@ import { selectHasPermission, selectTodayStartMs } from '../../redux';
 import type { Incident } from '../../types';
 import { findSearchRanges, type SearchQuery } from '../../utils';
 import { CommandButton } from '../commands/CommandButton';
+import { joinDetails } from '../fleet/join-details';
 import {
   describeAcknowledgement,
   getIncidentBadge,
   getIncidentTone,
-  joinDetails,
 } from './incident-appearance';
 import { useIncidentDuration } from './useIncidentDuration';
 import { useNodeAndPlace } from './useNodeAndPlace';

@@ -1,6 +1,6 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
-import { DetailHeader, FormBody } from '../../components';
+import { DetailHeader, FormBody, SectionHeading } from '../../components';
 import {
   useDesktopRead,
   useStoreDispatch,
@@ -43,11 +43,17 @@ function IncidentBody({
   outage,
   noteForm,
 }: IncidentBodyProps) {
+  const { t } = useTranslation();
   const timeline = useDesktopRead(readIncidentTimeline, hostId, incident);
   return (
     <FormBody gap="md">
+      {outage && (
+        <>
+          <IncidentOutage hostId={hostId} outage={outage} />
+          <SectionHeading title={t('incidents.detail.thisIncident')} />
+        </>
+      )}
       <IncidentSummary hostId={hostId} incident={incident} />
-      {outage && <IncidentOutage hostId={hostId} outage={outage} />}
       <AskAboutButton hostId={hostId} incidentId={incident.id} />
       <IncidentTimeline
         incident={incident}
@@ -67,7 +73,10 @@ function IncidentBody({
   );
 }
 
-function IncidentDetail({ navigation, route }: ScreenProps<'IncidentDetail'>) {
+export function IncidentDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'IncidentDetail'>) {
   const { hostId, incidentId } = route.params;
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
@@ -133,10 +142,4 @@ function IncidentDetail({ navigation, route }: ScreenProps<'IncidentDetail'>) {
       <DiscardNoteDialog form={noteForm} />
     </>
   );
-}
-
-export function IncidentDetailScreen(props: ScreenProps<'IncidentDetail'>) {
-  const { hostId, incidentId } = props.route.params;
-  // The key keeps one incident's draft and timeline from carrying over to another's params.
-  return <IncidentDetail key={`${hostId}/${incidentId}`} {...props} />;
 }

@@ -11,6 +11,13 @@ import type { Outage } from '../../utils';
 import { IncidentRow } from './IncidentRow';
 import { OutageCard } from './OutageCard';
 
+function listRootFirst({ root, incidents }: Outage) {
+  return [
+    ...incidents.filter(({ nodeId }) => nodeId === root.id),
+    ...incidents.filter(({ nodeId }) => nodeId !== root.id),
+  ];
+}
+
 /** The outage that an incident belongs to, with a sheet of all its incidents. */
 export function IncidentOutage({
   hostId,
@@ -44,7 +51,7 @@ export function IncidentOutage({
       >
         <List
           fitContent
-          data={outage.incidents}
+          data={listRootFirst(outage)}
           keyExtractor={incident => incident.id}
           renderItem={({ item }) => (
             <IncidentRow

@@ -2,11 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StatusRow } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectRow } from '../../redux';
-import {
-  getIncidentBadge,
-  getIncidentTone,
-  joinDetails,
-} from './incident-appearance';
+import { joinDetails } from '../fleet/join-details';
+import { getIncidentBadge, getIncidentTone } from './incident-appearance';
 import { useOpenIncident } from './useOpenIncident';
 import { useTimeLabel } from './useTimeLabel';
 

@@ -5,11 +5,11 @@ import { useStoreSelector } from '../../hooks';
 import { selectAreChecksExpired, selectFirstAlert } from '../../redux';
 import type { Incident } from '../../types';
 import { getNodeStatus } from '../../utils';
+import { joinDetails } from '../fleet/join-details';
 import { AcknowledgementLine } from './AcknowledgementLine';
 import {
   describeAcknowledgement,
   getIncidentBadge,
-  joinDetails,
 } from './incident-appearance';
 import { useIncidentDuration } from './useIncidentDuration';
 import { useNodeAndPlace } from './useNodeAndPlace';

@@ -17,7 +17,7 @@ import {
 } from '../../components';
 import type { Failure, Incident, TimelineEntry } from '../../types';
 import { buildTimeline } from '../../utils';
-import { joinDetails } from './incident-appearance';
+import { joinDetails } from '../fleet/join-details';
 import { useTimeLabel } from './useTimeLabel';
 
 interface IncidentTimelineProps {
@@ -76,7 +76,7 @@ export function IncidentTimeline({
               {...ENTRY_APPEARANCES[kind]}
               title={joinDetails(t(`incidents.timeline.kind.${kind}`), by)}
               time={formatTimeLabel(at)}
-              text={text}
+              text={kind === 'opened' && text === incident.title ? '' : text}
               isLast={index === visibleEntries.length - 1}
             />
           ))}

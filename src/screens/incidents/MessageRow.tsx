@@ -19,7 +19,8 @@ import { selectRow, selectTodayStartMs } from '../../redux';
 import type { StatusTone } from '../../themes';
 import type { AlertMessage, Incident, IsoTime } from '../../types';
 import { findSearchRanges, type SearchQuery } from '../../utils';
-import { joinDetails, SEVERITY_TONES } from './incident-appearance';
+import { joinDetails } from '../fleet/join-details';
+import { SEVERITY_TONES } from './incident-appearance';
 import { useOpenIncident } from './useOpenIncident';
 
 interface MessageRowProps {

@@ -19,11 +19,11 @@ import {
   selectTodayStartMs,
 } from '../../redux';
 import { summarizeOutage, type Outage, type OutageCause } from '../../utils';
+import { joinDetails } from '../fleet/join-details';
 import { AcknowledgementLine } from './AcknowledgementLine';
 import {
   describeOutageAcknowledgement,
   getIncidentBadge,
-  joinDetails,
   SEVERITY_TONES,
 } from './incident-appearance';
 import { useNodeAndPlace } from './useNodeAndPlace';

@@ -36,13 +36,6 @@ export function describeAcknowledgement(
     : t('incidents.status.acknowledged');
 }
 
-/** "mill-nas · Mill Street", from the parts that are present. */
-export function joinDetails(
-  ...details: (string | false | null | undefined)[]
-): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** "3 of 7 acknowledged", then "Acknowledged by" with every name. Null while all are open. */
 export function describeOutageAcknowledgement(
   t: TFunction,

@@ -77,9 +77,12 @@ export function createMessageSearch() {
       matchesSearchQuery(messages[index]!.text, query),
     );
     let { scannedCount } = progress;
+    // Rejects most messages without a function call, which is a third of the cost without a JIT.
+    const lastWordPattern = query.patterns.at(-1) ?? /^/;
     // One match past `limit` tells whether there are more.
     while (scannedCount < messages.length && matchIndexes.length <= limit) {
-      if (matchesSearchQuery(messages[scannedCount]!.text, query)) {
+      const { text } = messages[scannedCount]!;
+      if (lastWordPattern.test(text) && matchesSearchQuery(text, query)) {
         matchIndexes.push(scannedCount);
       }
       scannedCount += 1;
