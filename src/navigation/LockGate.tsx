@@ -3,9 +3,9 @@ import {
   useNavigationContainerRef,
   type InitialState,
 } from '@react-navigation/native';
-import { useRef } from 'react';
-import { useStoreSelector } from '../hooks';
-import { selectIsLocked } from '../redux';
+import { useEffect, useRef } from 'react';
+import { useStoreDispatch, useStoreSelector } from '../hooks';
+import { rootUnmounted, selectIsLocked } from '../redux';
 import {
   ConfirmationOverlay,
   LockScreen,
@@ -20,10 +20,17 @@ import { useIncomingLinks } from './useIncomingLinks';
 /** Mounts the app's screens only while it is unlocked, and keeps the routes to open after a lock. */
 export function LockGate() {
   const theme = useNavigationTheme();
+  const dispatch = useStoreDispatch();
   const startup = useStoreSelector(state => state.session.startup);
   const isLocked = useStoreSelector(selectIsLocked);
   const navigationRef = useNavigationContainerRef();
   const stateAfterUnlock = useRef<InitialState>(undefined);
+
+  useEffect(() => {
+    return () => {
+      dispatch(rootUnmounted());
+    };
+  }, [dispatch]);
 
   function saveState() {
     const state = navigationRef.getRootState();

@@ -40,4 +40,5 @@ export * from './thunks/refresh-thunks';
 export * from './thunks/scan-thunks';
 export * from './thunks/shell-host-thunks';
 export * from './thunks/startup-thunks';
+export * from './thunks/vpn-thunks';
 export * from './thunks/widget-thunks';

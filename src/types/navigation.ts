@@ -52,7 +52,7 @@ export type StackRoutes = {
   WidgetSettings: undefined;
   Licences: undefined;
   Diagnostics: undefined;
-  Help: { topicId?: string } | undefined;
+  Help: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

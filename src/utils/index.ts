@@ -55,6 +55,7 @@ export * from './text-folding';
 export * from './text-truncation';
 export * from './topology';
 export * from './url-encoding';
+export * from './vpn-target';
 export * from './widgets/widget-cards';
 export * from './widgets/widget-details';
 export * from './widgets/widget-file-builder';

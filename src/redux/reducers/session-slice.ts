@@ -35,6 +35,11 @@ const initialState: SessionState = {
   network: null,
 };
 
+function expireAuthentication(state: SessionState) {
+  state.isAuthenticated = false;
+  state.lockCount += 1;
+}
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
@@ -56,8 +61,7 @@ export const sessionSlice = createSlice({
         backgroundedAt !== null &&
         clock.elapsedMs - backgroundedAt >= LOCK_TIMEOUT_MS
       ) {
-        state.isAuthenticated = false;
-        state.lockCount += 1;
+        expireAuthentication(state);
       }
       if (lifecycle === 'background') {
         state.backgroundedAtElapsedMs ??= clock.elapsedMs;
@@ -67,6 +71,8 @@ export const sessionSlice = createSlice({
       state.lifecycle = lifecycle;
       state.clock = clock;
     },
+    /** Android can keep the process after the user closes the app. Reopening it is still a launch. */
+    rootUnmounted: expireAuthentication,
     userAuthenticated(state) {
       state.isAuthenticated = true;
     },
@@ -83,6 +89,7 @@ export const {
   startupChanged,
   unsavedChangesReported,
   lifecycleChanged,
+  rootUnmounted,
   userAuthenticated,
   clockTicked,
   networkRead,

@@ -102,7 +102,7 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
           />
           <SettingsRow
             icon={LifeBuoy}
-            label={t('settings.more.help')}
+            label={t('help.title')}
             onPress={() => navigation.navigate('Help')}
           />
         </Column>

@@ -6,6 +6,7 @@ export { default as diagnostics } from './diagnostics.json';
 export { default as discovery } from './discovery.json';
 export { default as failure } from './failure.json';
 export { default as fleet } from './fleet.json';
+export { default as help } from './help.json';
 export { default as incidents } from './incidents.json';
 export { default as localNetwork } from './localNetwork.json';
 export { default as lock } from './lock.json';
