@@ -1,5 +1,6 @@
 import {
   SshAlgorithms,
+  SshChannelOpenFailureReason,
   SshClientSession,
   SshSessionConfiguration,
   type KeyPair,
@@ -67,7 +68,15 @@ export function createClientSession(
     hmac.hmacSha256Etm!,
     hmac.hmacSha512Etm!,
   ]);
-  return new SshClientSession(config);
+  const session = new SshClientSession(config);
+  // The library accepts channels that the server opens unless told otherwise.
+  session.onChannelOpening(event => {
+    if (event.isRemoteRequest) {
+      event.failureReason =
+        SshChannelOpenFailureReason.administrativelyProhibited;
+    }
+  });
+  return session;
 }
 
 async function connectSession(

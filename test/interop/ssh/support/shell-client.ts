@@ -45,11 +45,13 @@ async function mountPage(page: Page, html: string, { pageProps }: ShellEngine) {
       devTools.send('Runtime.evaluate', { expression }).catch(() => {});
     },
   });
+  const unmountPage = () => setHandle(null);
+  page.on('close', unmountPage);
   await page.route(PAGE_URL, route =>
     route.fulfill({ contentType: 'text/html', body: html }),
   );
   await page.goto(PAGE_URL);
-  return { devTools, unmountPage: () => setHandle(null) };
+  return { devTools, unmountPage };
 }
 
 /** The real shell engine on a test phone, with the terminal page `html` in `page`. */
