@@ -1,8 +1,11 @@
 import type { DesktopServer } from '../../test/desktop';
 import { startDemo, type DemoOptions } from '../demo';
+import { SSH_PORT } from '../demo/node-roles';
+import { createDemoHelper } from '../demo/ssh/demo-helper';
 import {
   DEMO_SSH_LOGIN,
   startDemoSshServer,
+  type DemoSshServer,
 } from '../demo/ssh/demo-ssh-server';
 import type {
   CameraTarget,
@@ -52,7 +55,12 @@ function describeDesktop(server: DesktopServer): DesktopStatus {
 /** Starts everything outside the phone: the desktops, their nodes, the SSH server and the network. */
 export async function startEnvironment(options: EnvironmentOptions = {}) {
   const { isRealNetwork = false } = options;
-  const ssh = await startDemoSshServer(options.ssh);
+  const ssh: DemoSshServer = await startDemoSshServer({
+    handleExec: createDemoHelper().handleExec,
+    // As a jump host, the server reaches the SSH port of every node, which is the server itself.
+    resolveForwardPort: (_host, port) => (port === SSH_PORT ? ssh.port : null),
+    ...options.ssh,
+  });
   const demo = await startDemo({
     sshPort: ssh.port,
     ...(isRealNetwork && LOOPBACK_DESKTOP_OPTIONS),

@@ -35,6 +35,8 @@ export * from './inputs/InputBox';
 export * from './inputs/SearchField';
 export * from './inputs/SegmentedControl';
 export * from './inputs/Switch';
+export * from './inputs/TerminalInput';
+export * from './inputs/TerminalKeyRow';
 export * from './inputs/TextField';
 export * from './layout/Column';
 export * from './layout/Concealable';

@@ -3,6 +3,7 @@ export * from './desktop-limits';
 export * from './desktop-protocol';
 export * from './discovery-types';
 export * from './durations';
+export * from './host-helper-limits';
 export * from './incident-limits';
 export * from './ports';
 export * from './scan-limits';

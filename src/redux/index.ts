@@ -27,6 +27,7 @@ export * from './thunks/background-thunks';
 export * from './thunks/change-thunks';
 export * from './thunks/command-thunks';
 export * from './thunks/detail-thunks';
+export * from './thunks/host-action-thunks';
 export * from './thunks/link-thunks';
 export * from './thunks/local-network-thunks';
 export * from './thunks/lock-thunks';

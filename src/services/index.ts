@@ -3,6 +3,7 @@ export * from './desktop/command-service';
 export * from './desktop/device-key-service';
 export * from './desktop/live-feed-service';
 export * from './diagnostics/event-log-service';
+export * from './host-helper/host-helper-service';
 export * from './pairing/pairing-service';
 export * from './probes/discovery-service';
 export * from './probes/port-scan-service';

@@ -2,6 +2,7 @@ export * from './alert-ledger';
 export * from './command';
 export * from './desktop';
 export * from './failure';
+export * from './host-helper';
 export * from './language';
 export * from './navigation';
 export * from './phone-network';

@@ -49,6 +49,7 @@ export * from './search-query';
 export * from './serial-runner';
 export * from './shell/jump-hosts';
 export * from './shell/node-shell-host';
+export * from './shell/shell-host-form';
 export * from './shell/ssh-destination';
 export * from './shell/typing-buffer';
 export * from './text-folding';
