@@ -31,6 +31,7 @@ export * from './incidents/incident-timeline';
 export * from './incidents/message-search';
 export * from './incidents/note-schema';
 export * from './incidents/outage-summary';
+export * from './join-details';
 export * from './mesh-status';
 export * from './network/ip-subnet';
 export * from './network/local-network';

@@ -15,9 +15,10 @@ import type { DiscoveredService } from '../../types';
 import {
   getServiceKey,
   hasSameItems,
+  joinDetails,
   type DiscoveredDevice,
 } from '../../utils';
-import { describeServiceType, joinDetails } from './scan-wording';
+import { describeServiceType } from './scan-wording';
 
 interface DeviceCardProps {
   device: DiscoveredDevice;

@@ -10,14 +10,11 @@ import type {
 import {
   foldText,
   groupServicesByDevice,
+  joinDetails,
   type DiscoveredDevice,
 } from '../../utils';
 import { DeviceCard } from './DeviceCard';
-import {
-  describeServiceType,
-  joinDetails,
-  listDiscoveryNotes,
-} from './scan-wording';
+import { describeServiceType, listDiscoveryNotes } from './scan-wording';
 import { ScanSummary } from './ScanSummary';
 import { ServiceSheet } from './ServiceSheet';
 

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,6 +31,7 @@ export function NetworkCheckScreen({
 }: ScreenProps<'NetworkCheck'>) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
+  const isFocused = useIsFocused();
   const report = useStoreSelector(selectNetworkReport);
   // This screen sends nothing, so it must not be the one that raises the system's prompt.
   const wasAccessRequested = useStoreSelector(state =>
@@ -53,7 +54,7 @@ export function NetworkCheckScreen({
   return (
     <Screen header={<ToolHeader kind="network" />}>
       <ScrollBody onRefresh={refreshNetwork}>
-        {wasAccessRequested && <LocalNetworkBanner />}
+        {isFocused && wasAccessRequested && <LocalNetworkBanner />}
         <WifiNameBanner />
         {report && hasSelfAssignedAddress(report) && (
           <Banner

@@ -20,9 +20,10 @@ import {
   selectScanResults,
 } from '../../redux';
 import type { ScreenProps } from '../../types';
+import { joinDetails } from '../../utils';
 import { UnsavedChangesBanner } from '../desktop/UnsavedChangesBanner';
 import { SCAN_ICONS } from './scan-icons';
-import { getScanTitle, joinDetails, summarizeScan } from './scan-wording';
+import { getScanTitle, summarizeScan } from './scan-wording';
 
 export function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>) {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import {
   Sheet,
 } from '../../components';
 import { useCopyText, usePhone, useStoreSelector } from '../../hooks';
-import { selectHasPermission, selectHosts } from '../../redux';
+import { selectShellBlock } from '../../redux';
 import type { DiscoveredService } from '../../types';
 import { getServiceHost, getServiceUrl, isSshService } from '../../utils';
 import { describeServiceType } from './scan-wording';
@@ -32,11 +32,7 @@ function ServiceActions({ service, host, onClose }: ServiceActionsProps) {
   const navigation = useNavigation();
   const { links } = usePhone();
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
-  const isShellGranted = useStoreSelector(state =>
-    selectHosts(state).some(({ id }) =>
-      selectHasPermission(state, id, 'shell'),
-    ),
-  );
+  const isShellGranted = useStoreSelector(selectShellBlock) === null;
   const port = service.port || undefined;
   const url = getServiceUrl(service);
 

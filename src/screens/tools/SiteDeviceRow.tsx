@@ -12,8 +12,7 @@ import {
 } from '../../components';
 import { useFormatter } from '../../i18n';
 import type { StatusTone } from '../../themes';
-import type { SiteRow, SiteVerdict } from '../../utils';
-import { joinDetails } from './scan-wording';
+import { joinDetails, type SiteRow, type SiteVerdict } from '../../utils';
 
 interface SiteDeviceRowProps extends SiteRow {
   hostId: string;

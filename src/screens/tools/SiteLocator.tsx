@@ -24,9 +24,9 @@ import {
   getSiteConfidence,
   getSiteKey,
   isLanConnection,
+  joinDetails,
   type SiteMatch,
 } from '../../utils';
-import { joinDetails } from './scan-wording';
 import { SiteCheck } from './SiteCheck';
 import { WifiNameBanner } from './WifiNameBanner';
 

@@ -5,8 +5,12 @@ import { useFormatter } from '../../i18n';
 import { selectNowMs } from '../../redux';
 import type { StatusTone } from '../../themes';
 import type { ScanState, SiteReport } from '../../types';
-import type { SiteMatch, SiteRow, SiteVerdict } from '../../utils';
-import { joinDetails } from './scan-wording';
+import {
+  joinDetails,
+  type SiteMatch,
+  type SiteRow,
+  type SiteVerdict,
+} from '../../utils';
 import { ScanSummary } from './ScanSummary';
 
 interface SiteSummaryProps {

@@ -11,15 +11,10 @@ import type {
 import {
   countOpenPorts,
   groupServicesByDevice,
+  joinDetails,
   listPortRows,
 } from '../../utils';
 import { listLocalFields, listTunnelFields } from './network-fields';
-
-export function joinDetails(
-  ...parts: (string | number | false | null | undefined)[]
-): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** A DNS-SD type in plain words. */
 export function describeServiceType(type: string, t: TFunction): string {
