@@ -1,5 +1,5 @@
-import { useCallback, useEffect, useState } from 'react';
-import { useServices, useStoreDispatch, useStoreSelector } from '../../hooks';
+import { useCallback, useState } from 'react';
+import { useActiveEffect, useServices, useStoreDispatch } from '../../hooks';
 import { promptAnswered } from '../../redux';
 import type { PermissionStatus } from '../../types';
 
@@ -7,9 +7,6 @@ import type { PermissionStatus } from '../../types';
 export function useNotificationPermission() {
   const { phone, eventLog } = useServices();
   const dispatch = useStoreDispatch();
-  const isActive = useStoreSelector(
-    state => state.session.lifecycle === 'active',
-  );
   const [status, setStatus] = useState<PermissionStatus | null>(null);
 
   const handleError = useCallback(
@@ -22,11 +19,11 @@ export function useNotificationPermission() {
     [eventLog],
   );
 
-  useEffect(() => {
-    if (isActive) {
+  useActiveEffect(
+    useCallback(() => {
       phone.permissions.check('notifications').then(setStatus, handleError);
-    }
-  }, [handleError, isActive, phone]);
+    }, [handleError, phone]),
+  );
 
   return {
     status,

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Caption,
   DetailHeader,
   Screen,
@@ -8,8 +7,7 @@ import {
   SummaryCard,
   Text,
 } from '../../components';
-import { usePhone, useStoreSelector } from '../../hooks';
-import { selectHosts } from '../../redux';
+import { usePhone } from '../../hooks';
 import type { ScreenProps } from '../../types';
 import { UnsavedChangesBanner } from '../desktop/UnsavedChangesBanner';
 import { WidgetPlacePicker } from './WidgetPlacePicker';
@@ -20,7 +18,6 @@ export function WidgetSettingsScreen({
 }: ScreenProps<'WidgetSettings'>) {
   const { t } = useTranslation();
   const { platform } = usePhone();
-  const isPaired = useStoreSelector(state => selectHosts(state).length > 0);
   return (
     <Screen
       header={
@@ -32,14 +29,7 @@ export function WidgetSettingsScreen({
     >
       <ScrollBody>
         <UnsavedChangesBanner />
-        {isPaired ? (
-          <WidgetPlacePicker />
-        ) : (
-          <Button
-            label={t('desktop.pair')}
-            onPress={() => navigation.navigate('Pairing')}
-          />
-        )}
+        <WidgetPlacePicker />
         <WidgetPreviews />
         <SummaryCard title={t('widgets.settings.addTitle')} gap="sm">
           <Text>{t(`widgets.settings.addSteps.${platform}`)}</Text>

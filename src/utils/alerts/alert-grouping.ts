@@ -5,6 +5,7 @@ import type {
   DesktopCache,
   NotificationChannel,
 } from '../../types';
+import { groupByKey } from '../arrays';
 import {
   CHANNEL_RANK,
   classifyAlert,
@@ -37,8 +38,11 @@ interface AnnouncementPlan {
   groupsToCancel: AlertGroup[];
 }
 
-function compareUrgency(left: ClassifiedAlert, right: ClassifiedAlert): number {
-  return CHANNEL_RANK[left.channel] - CHANNEL_RANK[right.channel];
+/** Keeps the order within each channel, and takes linear time. */
+function sortByChannel(alerts: readonly ClassifiedAlert[]): ClassifiedAlert[] {
+  return Array.from(groupByKey(alerts, alert => CHANNEL_RANK[alert.channel]))
+    .sort(([leftRank], [rightRank]) => leftRank - rightRank)
+    .flatMap(([, channelAlerts]) => channelAlerts);
 }
 
 function createGroup({ message, channel }: ClassifiedAlert): AlertGroup {
@@ -107,34 +111,34 @@ export function groupAlerts(
   }
 
   const rowByKey = new Map(ledger.rows.map(row => [row.messageKey, row]));
-  const groupByKey = new Map<string, AlertGroup>();
+  const alertGroupByKey = new Map<string, AlertGroup>();
   const index = createGroupIndex();
   for (const message of listMessagesSinceCutoff(ledger, cache.messages.rows)) {
     const storedGroup = rowByKey.get(getMessageKey(message))?.group;
     if (storedGroup) {
       const alert = classifyAlert(message, cache);
-      const group = groupByKey.get(storedGroup.key) ?? {
+      const group = alertGroupByKey.get(storedGroup.key) ?? {
         ...createGroup(alert),
         key: storedGroup.key,
         channel: storedGroup.channel,
       };
       group.announcedAlerts.push(alert);
-      groupByKey.set(group.key, group);
+      alertGroupByKey.set(group.key, group);
       // The stored root, because a router that fails days after a node behind it is a new outage.
       const outageRootId = alert.outageRootId && storedGroup.outageRootId;
       index.addAlert({ ...alert, outageRootId }, group);
     }
   }
-  const newAlerts = newMessages
-    .map(message => classifyAlert(message, cache))
-    .sort(compareUrgency);
+  const newAlerts = sortByChannel(
+    newMessages.map(message => classifyAlert(message, cache)),
+  );
   for (const alert of newAlerts) {
     const group = index.findGroup(alert) ?? createGroup(alert);
     group.newAlerts.push(alert);
-    groupByKey.set(group.key, group);
+    alertGroupByKey.set(group.key, group);
     index.addAlert(alert, group);
   }
-  return Array.from(groupByKey.values());
+  return Array.from(alertGroupByKey.values());
 }
 
 /** The rows that record `group` as announced. */
