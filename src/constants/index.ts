@@ -5,6 +5,7 @@ export * from './discovery-types';
 export * from './durations';
 export * from './host-helper-limits';
 export * from './incident-limits';
+export * from './operations-limits';
 export * from './ports';
 export * from './scan-limits';
 export * from './shell-defaults';

@@ -20,5 +20,6 @@ export type Failure =
   | 'expired'
   | 'unsupported'
   | 'nameMismatch'
+  | 'termsChanged'
   | 'consentRequired'
   | 'unexpected';

@@ -11,6 +11,7 @@ export * from './phone-views';
 export * from './phone';
 export * from './push-channel';
 export * from './records';
+export * from './recovery';
 export * from './scan';
 export * from './shell-connection';
 export * from './shell-host';

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
+import { COMMAND_RETENTION_MS } from '../../constants';
 import type { Command, CommandOutcome, CommandRecord } from '../../types';
 import type { SliceStorage } from '../store/slice-storage';
 import { isHostDataReset } from './pairings-slice';
@@ -44,14 +45,44 @@ function findRecord(state: CommandsState, id: string) {
   return state.records.find(record => record.id === id);
 }
 
+function canStillSettle(
+  { outcome, confirmedAtMs }: CommandRecord,
+  nowMs: number,
+): boolean {
+  return (
+    (outcome === null || outcome.status === 'unknown') &&
+    nowMs - confirmedAtMs < COMMAND_RETENTION_MS
+  );
+}
+
+function needsNotice(record: CommandRecord, outcome: CommandOutcome): boolean {
+  const followsUnknownOutcome = record.outcome !== null;
+  // The composer reports on a question itself, beside the text that it keeps.
+  return (
+    followsUnknownOutcome ||
+    (outcome.status !== 'done' && record.command.kind !== 'askAssistant')
+  );
+}
+
 export const commandsSlice = createSlice({
   name: 'commands',
   initialState,
   reducers: {
     commandRecorded(state, action: PayloadAction<CommandRecord>) {
-      state.records = [action.payload, ...state.records].slice(
-        0,
-        MAX_COMMAND_RECORDS,
+      const { command, confirmedAtMs } = action.payload;
+      for (const record of state.records) {
+        // A retry supersedes "Not sent", which would otherwise outlive the retry's success.
+        if (
+          record.hasNotice &&
+          record.outcome?.failure &&
+          JSON.stringify(record.command) === JSON.stringify(command)
+        ) {
+          record.hasNotice = false;
+        }
+      }
+      state.records = [action.payload, ...state.records].filter(
+        (record, index) =>
+          index < MAX_COMMAND_RECORDS || canStillSettle(record, confirmedAtMs),
       );
     },
     commandSettled(
@@ -61,8 +92,7 @@ export const commandsSlice = createSlice({
       const record = findRecord(state, action.payload.id);
       if (record) {
         const { outcome } = action.payload;
-        // Success needs a notice only when it follows "Outcome unknown".
-        record.hasNotice = outcome.status !== 'done' || record.outcome !== null;
+        record.hasNotice = needsNotice(record, outcome);
         record.outcome = outcome;
       }
     },

@@ -5,6 +5,10 @@ import { isHostDataReset } from './pairings-slice';
 export interface CommandRequest {
   command: Command;
   subjectName: string;
+  /** The result of `getCommandTerms` at the request. */
+  terms: string;
+  /** An earlier command on the same equipment whose outcome was unknown at the request. */
+  unknownRecordId: string | undefined;
   /** The session's `lockCount` at the request. */
   lockCount: number;
 }

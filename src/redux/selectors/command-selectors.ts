@@ -1,5 +1,7 @@
-import type { Command, CommandRecord, Failure } from '../../types';
-import { getCommandRule } from '../../utils';
+import { COMMAND_RETENTION_MS } from '../../constants';
+import type { Command, Failure } from '../../types';
+import { getCommandRule, getCommandTerms } from '../../utils';
+import type { CommandRequest } from '../reducers/confirmation-slice';
 import type { StoreState } from '../store/store-types';
 import {
   selectCache,
@@ -68,18 +70,46 @@ export function selectCommandRefusal(
   return rule.refusal ?? null;
 }
 
-/** The latest record of a command that excludes `command`, such as a reboot of the same node. */
-export function selectLatestRelatedRecord(
+/** As `selectCommandRefusal`, and also refuses a request whose terms have changed since it was made. */
+export function selectRequestRefusal(
   state: StoreState,
-  command: Command,
-): CommandRecord | undefined {
-  const { exclusionKey } = selectCommandRule(state, command);
-  return selectCommandRecords(state).find(
-    record =>
-      record.command.hostId === command.hostId &&
-      selectCommandRule(state, record.command).exclusionKey === exclusionKey,
+  { command, terms }: CommandRequest,
+): Failure | null {
+  const cache = selectCache(state, command.hostId);
+  return (
+    selectCommandRefusal(state, command) ??
+    (getCommandTerms(command, cache) === terms ? null : 'termsChanged')
   );
 }
 
+/** Whether both commands act on the same equipment or record. */
+function selectAreRelated(state: StoreState, left: Command, right: Command) {
+  const leftKeys = new Set(selectCommandRule(state, left).exclusionKeys);
+  return (
+    left.hostId === right.hostId &&
+    selectCommandRule(state, right).exclusionKeys.some(key => leftKeys.has(key))
+  );
+}
+
+/** The command under way that excludes `command`, such as a cycle of the same node's outlet. */
+export const selectRunningRecord = (state: StoreState, command: Command) =>
+  selectCommandRecords(state).find(
+    record =>
+      record.outcome === null &&
+      selectAreRelated(state, record.command, command),
+  );
+
 export const selectIsCommandRunning = (state: StoreState, command: Command) =>
-  selectLatestRelatedRecord(state, command)?.outcome === null;
+  selectRunningRecord(state, command) !== undefined;
+
+/** An earlier command on the same equipment that the desktop may or may not have run. */
+export const selectUnknownOutcomeRecord = (
+  state: StoreState,
+  command: Command,
+) =>
+  selectCommandRecords(state).find(
+    record =>
+      record.outcome?.status === 'unknown' &&
+      selectNowMs(state) - record.confirmedAtMs < COMMAND_RETENTION_MS &&
+      selectAreRelated(state, record.command, command),
+  );

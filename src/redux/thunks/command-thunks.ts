@@ -5,8 +5,14 @@ import type {
   CommandOutcome,
   CommandRecord,
   Failure,
+  PairedHost,
 } from '../../types';
-import { getCommandSubjectName, matchesRequiredName } from '../../utils';
+import {
+  getCommandSubjectName,
+  getCommandTerms,
+  getFailure,
+  matchesRequiredName,
+} from '../../utils';
 import { commandRecorded, commandSettled } from '../reducers/commands-slice';
 import {
   confirmationClosed,
@@ -14,10 +20,11 @@ import {
   type CommandRequest,
 } from '../reducers/confirmation-slice';
 import {
-  selectCommandRefusal,
   selectCommandRule,
   selectIsCommandRunning,
   selectPendingRequest,
+  selectRequestRefusal,
+  selectUnknownOutcomeRecord,
 } from '../selectors/command-selectors';
 import {
   selectCache,
@@ -31,13 +38,30 @@ import {
 import type { Thunk } from '../store/store-types';
 import { applyChange } from './change-thunks';
 import { tickClock } from './phone-thunks';
+import { readList } from './read-thunks';
 import { refreshDesktop } from './refresh-thunks';
 
 const COMMAND_ID_BYTES = 16;
 
+/** Without a live socket, the text in the dialog may be a poll old. Resolves the failure, or null. */
+function readCurrentTerms(
+  host: PairedHost,
+  command: Command,
+): Thunk<Promise<Failure | null>> {
+  return async (dispatch, getState) => {
+    const { termsSource } = selectCommandRule(getState(), command);
+    return termsSource
+      ? dispatch(readList({ host, ...termsSource })).then(
+          () => null,
+          getFailure,
+        )
+      : null;
+  };
+}
+
 /** The only sender of commands. Not exported, so nothing can skip a confirmation. */
 function sendCommand(
-  { command, subjectName, lockCount }: CommandRequest,
+  request: CommandRequest,
   typedName: string,
 ): Thunk<Promise<CommandOutcome | null>> {
   return async (
@@ -45,6 +69,7 @@ function sendCommand(
     getState,
     { phone, clients, persistence, eventLog },
   ) => {
+    const { command, subjectName, lockCount } = request;
     const host = selectHost(getState(), command.hostId);
     if (!host || selectIsCommandRunning(getState(), command)) {
       return null;
@@ -75,7 +100,7 @@ function sendCommand(
         typedName,
       );
       return (
-        selectCommandRefusal(state, command) ??
+        selectRequestRefusal(state, request) ??
         (isNameConfirmed ? null : 'nameMismatch')
       );
     };
@@ -83,7 +108,8 @@ function sendCommand(
     dispatch(commandRecorded(record));
     // Stored first, so that a restart can ask about the command.
     await persistence.flush();
-    const refusal = getRefusal();
+    const refusal =
+      getRefusal() ?? (await dispatch(readCurrentTerms(host, command)));
     const { outcome, envelope }: CommandResult = refusal
       ? { outcome: { status: 'notSent', failure: refusal } }
       : await deliverCommand({
@@ -112,12 +138,12 @@ export function requestCommand(
 ): Thunk<Promise<CommandOutcome | null>> {
   return async (dispatch, getState) => {
     const state = getState();
+    const cache = selectCache(state, command.hostId);
     const request = {
       command,
-      subjectName: getCommandSubjectName(
-        command,
-        selectCache(state, command.hostId),
-      ),
+      subjectName: getCommandSubjectName(command, cache),
+      terms: getCommandTerms(command, cache),
+      unknownRecordId: selectUnknownOutcomeRecord(state, command)?.id,
       lockCount: state.session.lockCount,
     };
     if (!selectCommandRule(state, command).needsConfirmation) {

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components';
-import { useCommand } from '../../hooks';
+import { useCommand, useStoreSelector } from '../../hooks';
+import { selectRunningRecord } from '../../redux';
 import type { Command } from '../../types';
-import { getCommandVerb } from './command-wording';
+import { getCommandVerb, isSameAction } from './command-wording';
 
 interface CommandButtonProps extends Partial<
   Omit<ButtonProps, 'onPress' | 'busy'>
@@ -14,10 +15,15 @@ interface CommandButtonProps extends Partial<
 export function CommandButton({
   command,
   label,
+  disabled,
   ...buttonProps
 }: CommandButtonProps) {
   const { t } = useTranslation();
   const { isAvailable, isRunning, request } = useCommand(command);
+  const isBusy = useStoreSelector(state => {
+    const record = selectRunningRecord(state, command);
+    return record !== undefined && isSameAction(record.command, command);
+  });
   if (!isAvailable) {
     return null;
   }
@@ -25,7 +31,8 @@ export function CommandButton({
     <Button
       {...buttonProps}
       label={label ?? getCommandVerb(t, command)}
-      busy={isRunning}
+      busy={isBusy}
+      disabled={disabled || (isRunning && !isBusy)}
       onPress={request}
     />
   );

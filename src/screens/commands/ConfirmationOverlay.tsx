@@ -5,20 +5,47 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, TextField } from '../../components';
-import { useStoreDispatch, useStoreSelector } from '../../hooks';
+import { useHasElapsed, useStoreDispatch, useStoreSelector } from '../../hooks';
 import {
   confirmationClosed,
   confirmCommand,
-  selectCommandRefusal,
+  selectCache,
   selectCommandRule,
   selectHost,
   selectPendingRequest,
+  selectRequestRefusal,
   type CommandRequest,
+  type StoreState,
 } from '../../redux';
 import type { Command } from '../../types';
-import { matchesRequiredName } from '../../utils';
-import { describeCommand, getCommandVerb } from './command-wording';
+import {
+  getCommandPlaceName,
+  getPowerScope,
+  matchesRequiredName,
+} from '../../utils';
+import { joinDetails } from '../fleet/join-details';
+import {
+  describeCommand,
+  describeFailure,
+  getCommandVerb,
+} from './command-wording';
 import { CommandEffect } from './CommandEffect';
+import { UnknownOutcomeWarning } from './UnknownOutcomeWarning';
+
+// Longer than a double tap, whose second half can land where the confirm button appears.
+const CONFIRM_ENABLE_DELAY_MS = 500;
+
+/** "Harbour Dental · Studio Mac", under the outlet that a node's power cycle switches. */
+function selectSubtitle(state: StoreState, command: Command): string {
+  const cache = selectCache(state, command.hostId);
+  const outlets =
+    command.kind === 'powerCycle' ? getPowerScope(command, cache).targets : [];
+  const location = joinDetails(
+    getCommandPlaceName(command, cache),
+    selectHost(state, command.hostId)?.name,
+  );
+  return [...outlets.map(outlet => outlet.name), location].join('\n');
+}
 
 function getAppearance(command: Command) {
   switch (command.kind) {
@@ -44,11 +71,10 @@ function ConfirmationDialog({ request }: { request: CommandRequest }) {
   const dispatch = useStoreDispatch();
   const [typedName, setTypedName] = useState('');
   const { command } = request;
-  const desktopName = useStoreSelector(
-    state => selectHost(state, command.hostId)?.name,
-  );
+  const isConfirmEnabled = useHasElapsed(CONFIRM_ENABLE_DELAY_MS);
+  const subtitle = useStoreSelector(state => selectSubtitle(state, command));
   const refusal = useStoreSelector(state =>
-    selectCommandRefusal(state, command),
+    selectRequestRefusal(state, request),
   );
   const requiredName = useStoreSelector(
     state => selectCommandRule(state, command).requiredName,
@@ -59,17 +85,22 @@ function ConfirmationDialog({ request }: { request: CommandRequest }) {
       visible
       {...getAppearance(command)}
       title={t('commands.question', { action: describeCommand(t, request) })}
-      subtitle={desktopName}
-      error={refusal ? t(`failure.${refusal}.title`) : undefined}
+      subtitle={subtitle}
+      error={refusal ? describeFailure(t, refusal) : undefined}
       confirm={{
         label: getCommandVerb(t, command),
         disabled:
-          refusal !== null || !matchesRequiredName(requiredName, typedName),
+          !isConfirmEnabled ||
+          refusal !== null ||
+          !matchesRequiredName(requiredName, typedName),
         onPress: () => dispatch(confirmCommand(typedName)),
       }}
       onCancel={() => dispatch(confirmationClosed())}
     >
       <CommandEffect command={command} />
+      {request.unknownRecordId !== undefined && (
+        <UnknownOutcomeWarning recordId={request.unknownRecordId} />
+      )}
       {requiredName !== undefined && (
         <TextField
           label={t('commands.typeName', { name: requiredName })}

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Command } from '../../types';
+import type { Command, Failure } from '../../types';
 
 function getWordingKey(command: Command) {
   switch (command.kind) {
@@ -18,6 +18,10 @@ function getWordingKey(command: Command) {
   }
 }
 
+export function isSameAction(left: Command, right: Command): boolean {
+  return getWordingKey(left) === getWordingKey(right);
+}
+
 /** "Reboot". */
 export function getCommandVerb(t: TFunction, command: Command): string {
   return t(`commands.${getWordingKey(command)}.verb`);
@@ -32,4 +36,9 @@ export function describeCommand(
     name: subjectName,
     total: command.kind === 'acknowledge' ? command.incidentIds.length : 1,
   });
+}
+
+/** The failure and what to do about it, as two sentences. */
+export function describeFailure(t: TFunction, failure: Failure): string {
+  return `${t(`failure.${failure}.title`)}. ${t(`failure.${failure}.advice`)}`;
 }

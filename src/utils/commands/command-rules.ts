@@ -5,10 +5,16 @@ import type {
   Failure,
   PowerAction,
   PowerTarget,
+  TableName,
 } from '../../types';
 import { normalizeTypedText } from '../host-input';
+import { isApprovalExpired } from '../operations/approval-state';
+import { getPowerActions } from '../operations/power-targets';
 import { findRow } from '../row-index';
 import { encodeUrlComponent } from '../url-encoding';
+import { getPowerScope, type PowerCommand } from './power-preview';
+
+const POWER_SOURCE = { path: '/power', list: 'power' } as const;
 
 export interface CommandRule {
   permission: DesktopPermission | null;
@@ -17,15 +23,21 @@ export interface CommandRule {
   requiredName?: string;
   /** Why the target, as cached, cannot take the command. */
   refusal?: Failure;
-  /** Two commands with the same key are never delivered at the same time. */
-  exclusionKey: string;
+  /** Two commands that share a key are never delivered at the same time. */
+  exclusionKeys: string[];
+  /** The list that the dialog's text came from. It is read again before sending. */
+  termsSource?: { path: string; list: TableName };
   path: string;
   body?: Record<string, unknown>;
 }
 
-export function getPowerActions(target: PowerTarget): readonly PowerAction[] {
-  const isSwitchable = target.kind === 'plug' || target.kind === 'outlet';
-  return target.actions ?? (isSwitchable ? ['on', 'off', 'cycle'] : []);
+/** A node's power cycle, a cycle of its outlet and a reboot of a node on it all share a key. */
+function listEquipmentKeys(command: PowerCommand, cache: DesktopCache) {
+  const { targets, nodeIds } = getPowerScope(command, cache);
+  return [
+    ...targets.map(target => `outletPower:${target.id}`),
+    ...nodeIds.map(nodeId => `nodePower:${nodeId}`),
+  ];
 }
 
 function getPowerTargetName(
@@ -55,7 +67,7 @@ export function getCommandRule(
       return {
         permission: 'incidents',
         needsConfirmation: true,
-        exclusionKey: `acknowledge:${command.incidentIds[0]}`,
+        exclusionKeys: [`acknowledge:${command.incidentIds[0]}`],
         path: '/incidents/acknowledge',
         body: { incidentIds: command.incidentIds },
       };
@@ -63,7 +75,7 @@ export function getCommandRule(
       return {
         permission: 'incidents',
         needsConfirmation: false,
-        exclusionKey: `note:${command.incidentId}`,
+        exclusionKeys: [`note:${command.incidentId}`],
         path: `/incidents/${encodeUrlComponent(command.incidentId)}/notes`,
         body: { text: command.text },
       };
@@ -71,7 +83,7 @@ export function getCommandRule(
       return {
         permission: 'incidents',
         needsConfirmation: command.until !== null,
-        exclusionKey: `mute:${command.placeId ?? command.nodeIds[0]}`,
+        exclusionKeys: [`mute:${command.placeId ?? command.nodeIds[0]}`],
         path: '/fleet/mute',
         body: { nodeIds: command.nodeIds, until: command.until },
       };
@@ -79,7 +91,7 @@ export function getCommandRule(
       return {
         permission: null,
         needsConfirmation: false,
-        exclusionKey: `check:${command.nodeId}`,
+        exclusionKeys: [`check:${command.nodeId}`],
         path: `/fleet/${encodeUrlComponent(command.nodeId)}/check`,
       };
     case 'reboot':
@@ -94,7 +106,8 @@ export function getCommandRule(
         needsConfirmation: true,
         requiredName: node?.name,
         refusal: isSupported ? undefined : 'unsupported',
-        exclusionKey: `nodePower:${command.nodeId}`,
+        exclusionKeys: listEquipmentKeys(command, cache),
+        termsSource: isReboot ? undefined : POWER_SOURCE,
         path: `/fleet/${encodeUrlComponent(command.nodeId)}/${isReboot ? 'reboot' : 'power-cycle'}`,
       };
     }
@@ -108,20 +121,21 @@ export function getCommandRule(
         requiredName:
           target && getPowerTargetName(target, command.action, cache),
         refusal: isSupported ? undefined : 'unsupported',
-        exclusionKey: `outletPower:${command.targetId}`,
+        exclusionKeys: listEquipmentKeys(command, cache),
+        termsSource: command.action === 'on' ? undefined : POWER_SOURCE,
         path: `/power/${encodeUrlComponent(command.targetId)}/${command.action}`,
       };
     }
     case 'decideApproval': {
       const item = findRow(cache.attention.rows, command.itemId);
       const isPending =
-        item?.kind === 'approval' &&
-        (!item.expiresAt || Date.parse(item.expiresAt) > nowMs);
+        item?.kind === 'approval' && !isApprovalExpired(item, nowMs);
       return {
         permission: 'approvals',
         needsConfirmation: true,
         refusal: isPending ? undefined : 'conflict',
-        exclusionKey: `approval:${command.itemId}`,
+        exclusionKeys: [`approval:${command.itemId}`],
+        termsSource: { path: '/attention', list: 'attention' },
         path: `/attention/${encodeUrlComponent(command.itemId)}/decision`,
         body: { approve: command.approve },
       };
@@ -130,17 +144,20 @@ export function getCommandRule(
       return {
         permission: 'ai',
         needsConfirmation: false,
-        exclusionKey: 'assistantQuestion',
+        exclusionKeys: ['assistantQuestion'],
         path: '/ai',
         body: { question: command.question, provider: command.provider },
       };
     case 'decideAssistantStep': {
       const step = findRow(cache.aiMessages.rows, command.messageId);
+      // A step whose text is still growing cannot have been read in full.
+      const isPending = step?.approvalState === 'pending' && !step.growing;
       return {
         permission: 'ai',
         needsConfirmation: true,
-        refusal: step?.approvalState === 'pending' ? undefined : 'conflict',
-        exclusionKey: `assistantStep:${command.messageId}`,
+        refusal: isPending ? undefined : 'conflict',
+        exclusionKeys: [`assistantStep:${command.messageId}`],
+        termsSource: { path: '/ai', list: 'aiMessages' },
         path: `/ai/${encodeUrlComponent(command.messageId)}/decision`,
         body: { approve: command.approve },
       };

@@ -1,4 +1,5 @@
 import type { Command, DesktopCache } from '../../types';
+import { getPowerTargetPlaceId } from '../operations/power-targets';
 import { findRow } from '../row-index';
 
 /** What the user is told that `command` acts on. */
@@ -35,4 +36,44 @@ export function getCommandSubjectName(
     case 'decideAssistantStep':
       return '';
   }
+}
+
+function listPlaceIds(command: Command, cache: DesktopCache) {
+  const getNodePlaceId = (nodeId: string | null = null) =>
+    findRow(cache.nodes.rows, nodeId)?.placeId ?? null;
+  switch (command.kind) {
+    case 'acknowledge':
+      return command.incidentIds.map(id =>
+        getNodePlaceId(findRow(cache.incidents.rows, id)?.nodeId),
+      );
+    case 'mute':
+      // A muted place is already the command's subject.
+      return command.placeId === null
+        ? command.nodeIds.map(getNodePlaceId)
+        : [];
+    case 'reboot':
+    case 'powerCycle':
+      return [getNodePlaceId(command.nodeId)];
+    case 'switchPower': {
+      const target = findRow(cache.power.rows, command.targetId);
+      return target ? [getPowerTargetPlaceId(target, cache.nodes.rows)] : [];
+    }
+    case 'decideApproval':
+      return [
+        getNodePlaceId(findRow(cache.attention.rows, command.itemId)?.nodeId),
+      ];
+    default:
+      return [];
+  }
+}
+
+/** The place where `command` takes effect, unless it has none or several. */
+export function getCommandPlaceName(
+  command: Command,
+  cache: DesktopCache,
+): string | undefined {
+  const [placeId = null, ...otherPlaceIds] = listPlaceIds(command, cache);
+  return otherPlaceIds.every(otherId => otherId === placeId)
+    ? findRow(cache.places.rows, placeId)?.name
+    : undefined;
 }

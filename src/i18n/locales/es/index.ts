@@ -1,4 +1,5 @@
 export { default as alerts } from './alerts.json';
+export { default as assistant } from './assistant.json';
 export { default as commands } from './commands.json';
 export { default as common } from './common.json';
 export { default as desktop } from './desktop.json';
@@ -13,6 +14,7 @@ export { default as localNetwork } from './localNetwork.json';
 export { default as lock } from './lock.json';
 export { default as networkCheck } from './networkCheck.json';
 export { default as onSite } from './onSite.json';
+export { default as operations } from './operations.json';
 export { default as pairing } from './pairing.json';
 export { default as portCheck } from './portCheck.json';
 export { default as scans } from './scans.json';

@@ -1,0 +1,102 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Caption,
+  KeyValueRow,
+  SummaryCard,
+  Text,
+} from '../../components';
+import { useStoreSelector } from '../../hooks';
+import { selectCache, selectFreshNodeStatus } from '../../redux';
+import type { FleetNode } from '../../types';
+import {
+  getPowerCommandAction,
+  getPowerPreview,
+  type PowerCommand,
+} from '../../utils';
+import { useNodeNames } from '../operations/useNodeNames';
+
+function NodesBehindRow({
+  hostId,
+  rootCount,
+  nodes,
+}: {
+  hostId: string;
+  rootCount: number;
+  nodes: FleetNode[];
+}) {
+  const { t } = useTranslation();
+  const count = nodes.length;
+  const downCount = useStoreSelector(
+    state =>
+      nodes.filter(
+        node => selectFreshNodeStatus(state, hostId, node.id) === 'down',
+      ).length,
+  );
+
+  let value = t('commands.preview.devices', { count });
+  if (downCount === count) {
+    value = t('commands.preview.devicesAllDown', { count });
+  } else if (downCount > 0) {
+    value = t('commands.preview.devicesSomeDown', { total: count, downCount });
+  }
+  return (
+    <KeyValueRow
+      label={t('commands.preview.behind', { count: rootCount })}
+      value={value}
+    />
+  );
+}
+
+/** "What goes dark", and the warning when that includes the means to restore power. */
+export function PowerEffect({ command }: { command: PowerCommand }) {
+  const { t } = useTranslation();
+  const { hostId } = command;
+  const cache = useStoreSelector(state => selectCache(state, hostId));
+  const preview = getPowerPreview(command, cache);
+  const nodeNames = useNodeNames(hostId, preview?.nodeIds ?? []);
+  const action = getPowerCommandAction(command);
+  if (!preview || action === 'on') {
+    return null;
+  }
+
+  const { targets, nodeIds, nodesBehind, controlLoss } = preview;
+  const [target] = targets;
+  const source = target?.kind === 'ups' ? 'ups' : 'outlet';
+  return (
+    <>
+      <SummaryCard gap="none">
+        <Text font="medium" role="heading">
+          {t('commands.preview.title')}
+        </Text>
+        <KeyValueRow
+          label={t(`commands.preview.source.${target ? source : 'node'}`)}
+          value={nodeNames || t('commands.preview.noNodes')}
+        />
+        {nodesBehind.length > 0 && (
+          <NodesBehindRow
+            hostId={hostId}
+            rootCount={nodeIds.length}
+            nodes={nodesBehind}
+          />
+        )}
+        {action === 'powerCycle' && !target && (
+          <Caption>{t('commands.preview.outletUnknown')}</Caption>
+        )}
+      </SummaryCard>
+      {controlLoss && (
+        <Banner
+          tone={controlLoss === 'possiblyController' ? 'warning' : 'down'}
+          icon={TriangleAlert}
+          title={t(`commands.preview.loss.${controlLoss}`)}
+          message={t(
+            controlLoss === 'possiblyController' && action === 'off'
+              ? 'commands.preview.consequence.possiblyOff'
+              : `commands.preview.consequence.${action === 'powerCycle' ? 'cycle' : action}`,
+          )}
+        />
+      )}
+    </>
+  );
+}
