@@ -14,7 +14,11 @@ import {
   type DiscoveredDevice,
 } from '../../utils';
 import { DeviceCard } from './DeviceCard';
-import { describeServiceType, listDiscoveryNotes } from './scan-wording';
+import {
+  describeServiceType,
+  formatServiceTypes,
+  listDiscoveryNotes,
+} from './scan-wording';
 import { ScanSummary } from './ScanSummary';
 import { ServiceSheet } from './ServiceSheet';
 
@@ -22,6 +26,8 @@ interface DiscoveryResultsProps {
   report: DiscoveryReport;
   status: ScanStatus;
   fraction: number;
+  /** The network that was searched, which the phone may since have left. */
+  networkName?: string;
   /** Buttons for the summary card. */
   children: ReactNode;
 }
@@ -30,6 +36,7 @@ export function DiscoveryResults({
   report,
   status,
   fraction,
+  networkName,
   children,
 }: DiscoveryResultsProps) {
   const { t } = useTranslation();
@@ -70,6 +77,7 @@ export function DiscoveryResults({
           <>
             <ScanSummary
               title={t('discovery.serviceCount', { count: services.length })}
+              subtitle={networkName}
               progressText={joinDetails(
                 status === 'running' && t('discovery.searching'),
                 t('discovery.deviceCount', { count: devices.length }),
@@ -107,7 +115,7 @@ export function DiscoveryResults({
           searchedTypes.length > 0 && (
             <Caption>
               {t('discovery.searchedTypes', {
-                types: searchedTypes.join(', '),
+                types: formatServiceTypes(searchedTypes),
               })}
             </Caption>
           )

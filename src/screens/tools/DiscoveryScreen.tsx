@@ -50,7 +50,12 @@ function DiscoverySearch() {
       ? { label: t('common.stop'), onPress: stopScan }
       : searchAgain;
   return (
-    <DiscoveryResults report={report} status={scan.status} fraction={fraction}>
+    <DiscoveryResults
+      report={report}
+      status={scan.status}
+      fraction={fraction}
+      networkName={scan.savedResult?.target}
+    >
       <ButtonRow>
         <Button compact variant="secondary" {...action} />
         {scan.savedResult && <ShareScanButton result={scan.savedResult} />}

@@ -22,6 +22,11 @@ export function describeServiceType(type: string, t: TFunction): string {
   return knownType ? t(`discovery.type.${knownType}`) : type;
 }
 
+/** `ssh, http` for `_ssh._tcp` and `_http._tcp`. */
+export function formatServiceTypes(types: readonly string[]): string {
+  return types.map(type => type.slice(1, type.indexOf('.'))).join(', ');
+}
+
 export function getScanTitle(result: ScanResult, t: TFunction): string {
   if (result.target === '' && result.kind === 'network') {
     return t(`networkCheck.connection.${result.payload.connection}`);
@@ -57,7 +62,7 @@ export function listDiscoveryNotes(
       ? [t('discovery.truncated', { limit: services.length })]
       : []),
     ...(failedTypes.length > 0
-      ? [t('discovery.failedTypes', { types: failedTypes.join(', ') })]
+      ? [t('discovery.failedTypes', { types: formatServiceTypes(failedTypes) })]
       : []),
   ];
 }

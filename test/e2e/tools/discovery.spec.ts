@@ -31,7 +31,7 @@ test('lists services by device, and saves the search', async ({
     getButton(page, 'Screen sharing (VNC), build-mini, port 5900'),
   ).toContainText('_rfb._tcp');
   await expect(getButton(page, 'Search again')).toBeVisible();
-  await expect(page.getByText(/Types searched: _ssh._tcp/)).toBeAttached();
+  await expect(page.getByText(/Types searched: ssh, http,/)).toBeAttached();
   expect(await listSavedKinds(app)).toContain('discovery');
   await expectAccessible(page);
 });
