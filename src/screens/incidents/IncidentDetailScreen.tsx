@@ -19,8 +19,9 @@ import {
 import type { Incident, ScreenProps } from '../../types';
 import { listOpenIncidentIds, type Outage } from '../../utils';
 import { AskAboutButton } from '../assistant/AskAboutButton';
+import { CommandButton } from '../commands/CommandButton';
 import { DesktopFrame } from '../desktop/DesktopFrame';
-import { AcknowledgeActions } from './AcknowledgeActions';
+import { AcknowledgeAllButton } from './AcknowledgeAllButton';
 import { DiscardNoteDialog } from './DiscardNoteDialog';
 import { IncidentOutage } from './IncidentOutage';
 import { IncidentSummary } from './IncidentSummary';
@@ -33,6 +34,8 @@ interface IncidentBodyProps {
   hostId: string;
   incident: Incident;
   outage: Outage | undefined;
+  /** Whether the footer acknowledges other incidents of `outage` too. */
+  areOthersOpen: boolean;
   /** Null without the permission to add notes. */
   noteForm: NoteFormState | null;
 }
@@ -41,6 +44,7 @@ function IncidentBody({
   hostId,
   incident,
   outage,
+  areOthersOpen,
   noteForm,
 }: IncidentBodyProps) {
   const { t } = useTranslation();
@@ -54,6 +58,14 @@ function IncidentBody({
         </>
       )}
       <IncidentSummary hostId={hostId} incident={incident} />
+      {areOthersOpen && incident.state === 'open' && (
+        <CommandButton
+          compact
+          variant="secondary"
+          label={t('incidents.detail.acknowledgeOnlyThis')}
+          command={{ kind: 'acknowledge', hostId, incidentIds: [incident.id] }}
+        />
+      )}
       <AskAboutButton hostId={hostId} incidentId={incident.id} />
       <IncidentTimeline
         incident={incident}
@@ -100,6 +112,7 @@ export function IncidentDetailScreen({
     incident && isPermitted
       ? listOpenIncidentIds(outage?.incidents ?? [incident])
       : [];
+  const areOthersOpen = openIds.some(id => id !== incidentId);
 
   return (
     <>
@@ -119,13 +132,14 @@ export function IncidentDetailScreen({
           />
         }
         footer={
-          openIds.length > 0 && (
-            <AcknowledgeActions
-              hostId={hostId}
-              incidentId={incidentId}
-              openIds={openIds}
+          openIds.length > 0 &&
+          (areOthersOpen ? (
+            <AcknowledgeAllButton hostId={hostId} incidentIds={openIds} />
+          ) : (
+            <CommandButton
+              command={{ kind: 'acknowledge', hostId, incidentIds: openIds }}
             />
-          )
+          ))
         }
       >
         {incident ? (
@@ -133,6 +147,7 @@ export function IncidentDetailScreen({
             hostId={hostId}
             incident={incident}
             outage={outage}
+            areOthersOpen={areOthersOpen}
             noteForm={isPermitted ? noteForm : null}
           />
         ) : (

@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, test } from '../support';
 import {
   buildOutageFleet,
   confirmAcknowledgement,
@@ -6,7 +6,7 @@ import {
   getVisibleText,
   openIncidentsTab,
   openRouterIncident,
-} from './support/incident-steps';
+} from './incident-steps';
 
 const ROUTER_INCIDENT_ID = 'incident-harbour-gw';
 
@@ -156,6 +156,15 @@ test.describe('an outage', () => {
     ]);
   });
 
+  test('lets one incident be acknowledged alone', async ({ page, openApp }) => {
+    await openApp({ paired: true, fleet: buildOutageFleet(2) });
+    await openIncidentsTab(page);
+    await getButton(page, /^Harbour Dental is down/).click();
+    await getButton(page, 'Acknowledge only this one').click();
+    await confirmAcknowledgement(page);
+    await expect(getButton(page, 'Acknowledge all 2')).toBeVisible();
+  });
+
   test('is acknowledged in three taps from its notification, on a small phone', async ({
     page,
     openApp,
@@ -171,6 +180,7 @@ test.describe('an outage', () => {
       paired: true,
       fleet: { places, nodes: healthyNodes },
     });
+    await phone.permissions.setStatus('notifications', 'granted');
     await page.getByText(/^Live over LAN/).waitFor();
     desktop.batchChanges(() => {
       desktop.putRows('nodes', nodes);

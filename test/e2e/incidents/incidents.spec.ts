@@ -6,15 +6,15 @@ import {
   generateFleet,
   MINUTE_MS,
   toIsoTime,
-} from '../desktop';
-import { expect, expectAccessible, test } from './support';
+} from '../../desktop';
+import { expect, expectAccessible, test } from '../support';
 import {
   buildOutageFleet,
   getButton,
   getVisibleText,
   openIncidentsTab,
   openRouterIncident,
-} from './support/incident-steps';
+} from './incident-steps';
 
 test('follows an incident live from opening to resolution', async ({
   page,

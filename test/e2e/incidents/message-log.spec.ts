@@ -1,11 +1,11 @@
-import { buildMessage, DAY_MS, MINUTE_MS, toIsoTime } from '../desktop';
-import { expect, expectAccessible, test } from './support';
+import { buildMessage, DAY_MS, MINUTE_MS, toIsoTime } from '../../desktop';
+import { expect, expectAccessible, test } from '../support';
 import {
   buildOutageFleet,
   getButton,
   getVisibleText,
   openIncidentsTab,
-} from './support/incident-steps';
+} from './incident-steps';
 
 /** Oldest first, a minute apart. Pairing reads only the newest 200. */
 function buildHistory(messageCount) {

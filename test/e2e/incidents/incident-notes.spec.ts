@@ -1,10 +1,11 @@
-import { expect, test } from './support';
+import { formatAppLink } from '../../../src/utils/app-links';
+import { expect, test } from '../support';
 import {
   buildOutageFleet,
   getButton,
   getVisibleText,
   openRouterIncident,
-} from './support/incident-steps';
+} from './incident-steps';
 
 const NOTE = 'Rang the <b>ISP</b>; ticket 4411 🔧';
 
@@ -77,4 +78,15 @@ test('keeps a draft through a licence lapse', async ({ page }) => {
   app.server.setFaults({ licenceLapsed: false });
   await app.dispatch('refreshAllDesktops');
   await expect(noteField).toHaveValue(NOTE);
+});
+
+test('asks before a link replaces a draft', async ({ page }) => {
+  await noteField.fill(NOTE);
+  await app.phone.links.deliverUrl(
+    formatAppLink({ action: 'messages', hostId: app.desktop.host.id }),
+  );
+  await getButton(page, 'Discard').click();
+  await expect(
+    page.getByRole('tab', { name: 'Message Log', selected: true }),
+  ).toBeVisible();
 });
