@@ -29,13 +29,14 @@ describe.each([
 
   test('a failed show is retried after the next poll', async () => {
     const app = await startAlertApp({ createPushChannel });
-    jest
+    const show = jest
       .spyOn(app.phone.notifications, 'show')
-      .mockRejectedValueOnce(new Error('Injected failure'));
+      .mockRejectedValue(new Error('Injected failure'));
     app.desktop.addMessages(buildM7());
     await app.pollAndAnnounce();
     expect(app.listShown()).toEqual([]);
 
+    show.mockRestore();
     await app.refresh();
     await waitUntil(() => app.listShown().length > 0);
     expect(app.listShownBodies()).toEqual(['Alert m7']);
