@@ -45,6 +45,7 @@ export interface DemoSshServer {
   changeHostKey(): void;
   /** Requires `code` after the password or key; null stops requiring one. */
   setOneTimeCode(code: string | null): void;
+  getConnectionCount(): number;
   dropConnections(): void;
   stop(): Promise<void>;
 }
@@ -137,6 +138,7 @@ export async function startDemoSshServer(
     setOneTimeCode(code) {
       state.oneTimeCode = code;
     },
+    getConnectionCount: () => sockets.size,
     dropConnections,
     async stop() {
       dropConnections();

@@ -34,6 +34,17 @@ function updateKeychain(
   };
 }
 
+/** Writes `host`, or removes the entry when it is undefined. Resolves whether that is stored. */
+function storeHost(
+  shellHostId: string,
+  host: SavedShellHost | undefined,
+): Thunk<Promise<boolean>> {
+  return (dispatch, _getState, { persistence }) => {
+    dispatch(host ? shellHostSaved(host) : shellHostRemoved({ shellHostId }));
+    return persistence.flush();
+  };
+}
+
 /**
  * Adds or replaces a host, and changes nothing on a failure. A null `secret` keeps the saved one.
  * A new secret gets a new keychain item, so the old login stays whole until the host is stored.
@@ -42,7 +53,7 @@ export function saveShellHost(
   fields: Omit<SavedShellHost, 'authType' | 'secretRef'>,
   secret: ShellSecret | null,
 ): Thunk<Promise<ShellHostWriteFailure | null>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     const secretRef = getShellSecretRef(nanoid());
     if (secret) {
       const isWritten = await dispatch(
@@ -54,20 +65,20 @@ export function saveShellHost(
     }
 
     const previousHost = selectShellHost(getState(), fields.id);
-    const host = secret
-      ? { ...fields, authType: secret.authType, secretRef }
-      : previousHost && { ...previousHost, ...fields };
-    if (!host) {
+    const login = secret
+      ? { authType: secret.authType, secretRef }
+      : previousHost;
+    if (!login) {
       return 'hostMissing';
     }
-    dispatch(shellHostSaved(host));
-    const isStored = await persistence.flush();
+    const host = {
+      ...fields,
+      authType: login.authType,
+      secretRef: login.secretRef,
+    };
+    const isStored = await dispatch(storeHost(host.id, host));
     if (!isStored) {
-      dispatch(
-        previousHost
-          ? shellHostSaved(previousHost)
-          : shellHostRemoved({ shellHostId: host.id }),
-      );
+      await dispatch(storeHost(host.id, previousHost));
     }
 
     const unusedRef = isStored ? previousHost?.secretRef : secretRef;
@@ -85,7 +96,7 @@ export function saveShellHost(
 export function deleteShellHost(
   shellHostId: string,
 ): Thunk<Promise<ShellHostWriteFailure | null>> {
-  return async (dispatch, getState, { persistence }) => {
+  return async (dispatch, getState) => {
     const host = selectShellHost(getState(), shellHostId);
     if (!host) {
       return 'hostMissing';
@@ -99,16 +110,15 @@ export function deleteShellHost(
       return 'usedAsJumpHost';
     }
 
-    dispatch(shellHostRemoved({ shellHostId }));
-    if (!(await persistence.flush())) {
-      dispatch(shellHostSaved(host));
+    if (!(await dispatch(storeHost(shellHostId, undefined)))) {
+      await dispatch(storeHost(shellHostId, host));
       return 'storageFailed';
     }
     const isSecretRemoved = await dispatch(
       updateKeychain(phone => removeShellSecret(phone, host.secretRef)),
     );
     if (!isSecretRemoved) {
-      dispatch(shellHostSaved(host));
+      await dispatch(storeHost(shellHostId, host));
       return 'keychainFailed';
     }
     return null;
