@@ -60,7 +60,7 @@ export type ScanResult = ScanReport & {
   at: IsoTime;
 };
 
-export type ScanInterruption = 'stopped' | 'background' | 'networkChanged';
+type ScanInterruption = 'stopped' | 'background' | 'networkChanged';
 
 export type ScanStatus = 'running' | 'complete' | ScanInterruption;
 

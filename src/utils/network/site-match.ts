@@ -6,7 +6,7 @@ const EVIDENCE_STRONGEST_FIRST = ['nameAndSubnet', 'name', 'subnet'] as const;
 
 type SiteEvidence = (typeof EVIDENCE_STRONGEST_FIRST)[number];
 
-export interface KnownSite {
+interface KnownSite {
   hostId: string;
   place: Place;
 }

@@ -30,7 +30,7 @@ export type SiteVerdict =
   | 'notChecked'
   | 'noAddress';
 
-export type SiteDisagreement =
+type SiteDisagreement =
   | 'desktopCannotReach'
   | 'desktopReportsDown'
   | 'desktopUsesMesh'

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { test as baseTest } from '@playwright/test';
 
-export const CLIENT_ADDRESS = '10.77.0.1';
+const CLIENT_ADDRESS = '10.77.0.1';
 export const PEER_ADDRESS = '10.77.0.2';
 
 // Debian keeps nft and avahi-daemon outside an ordinary user's PATH.
