@@ -1,7 +1,10 @@
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ErrorBoundary } from './src/components';
 import { ServicesContext } from './src/hooks';
@@ -20,7 +23,7 @@ export default function App({
       onError={error => services.eventLog.recordError('renderFailed', error)}
     >
       <GestureHandlerRootView>
-        <SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <KeyboardProvider>
             <Provider store={store}>
               <ServicesContext value={services}>

@@ -8,7 +8,7 @@ import {
 import { useFormatter } from '../../i18n';
 import { selectIsFresh, selectNowMs } from '../../redux';
 import type { DesktopPermission, PairedHost } from '../../types';
-import { formatFingerprint } from '../../utils';
+import { getDesktopAddress, formatFingerprint } from '../../utils';
 
 const PERMISSIONS: readonly DesktopPermission[] = [
   'incidents',
@@ -27,7 +27,7 @@ function RouteRow({ label, url }: { label: string; url: string | null }) {
     <KeyValueRow
       mono
       label={label}
-      value={url.replace('https://', '')}
+      value={getDesktopAddress(url)}
       onCopy={copyText}
     />
   );

@@ -13,9 +13,10 @@ import {
 } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import {
-  selectHasPermission,
   selectHosts,
   selectNetworkReport,
+  selectShellBlock,
+  selectShellHosts,
 } from '../../redux';
 import type { TabScreenProps } from '../../types';
 import { SCAN_ICONS } from '../tools/scan-icons';
@@ -47,10 +48,9 @@ function PairingSummary() {
 export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
   const { t } = useTranslation();
   const isPaired = useStoreSelector(state => selectHosts(state).length > 0);
-  const hasShellAccess = useStoreSelector(state =>
-    selectHosts(state).some(({ id }) =>
-      selectHasPermission(state, id, 'shell'),
-    ),
+  const shellBlock = useStoreSelector(selectShellBlock);
+  const shellHostCount = useStoreSelector(
+    state => selectShellHosts(state).length,
   );
   const wifiName = useStoreSelector(
     state => selectNetworkReport(state)?.wifiName,
@@ -84,10 +84,15 @@ export function MoreScreen({ navigation }: TabScreenProps<'More'>) {
         </SettingsSection>
         {isPaired && (
           <SettingsSection title={t('settings.more.remoteAccess')}>
-            {hasShellAccess && (
+            {!shellBlock && (
               <SettingsRow
                 icon={SquareTerminal}
                 label={t('settings.more.shell')}
+                value={
+                  shellHostCount > 0
+                    ? t('settings.more.hostCount', { count: shellHostCount })
+                    : undefined
+                }
                 onPress={() => navigation.navigate('ShellHosts')}
               />
             )}

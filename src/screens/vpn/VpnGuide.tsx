@@ -23,7 +23,7 @@ import {
   SHORTCUT_EDITOR_URL,
   type VpnTarget,
 } from '../../utils';
-import { DiscardEntryDialog } from '../pairing/DiscardEntryDialog';
+import { LeaveDialog } from '../forms/LeaveDialog';
 import { VpnProblemBanner } from './VpnProblemBanner';
 
 interface VpnGuideProps {
@@ -118,7 +118,10 @@ export function VpnGuide({ savedInput, onSave, onCancel }: VpnGuideProps) {
           onPress={onCancel}
         />
       )}
-      <DiscardEntryDialog hasEntry={formState.isDirty} />
+      <LeaveDialog
+        shouldAsk={formState.isDirty}
+        title={t('pairing.manual.discardQuestion')}
+      />
     </FormBody>
   );
 }
