@@ -3,6 +3,7 @@ import { TabHeader, type IconButtonProps } from '../../components';
 import { useConnectionSummary, useStoreSelector } from '../../hooks';
 import {
   selectConnection,
+  selectDesktopBlock,
   selectHost,
   selectHosts,
   selectNeedsAttention,
@@ -22,6 +23,9 @@ export function DesktopHeader({ hostId, action }: DesktopHeaderProps) {
   const isRefreshing = useStoreSelector(
     state => selectConnection(state, hostId).isRefreshing,
   );
+  const isBlocked = useStoreSelector(
+    state => selectDesktopBlock(state, hostId) !== null,
+  );
   const otherDesktopNeedsAttention = useStoreSelector(state =>
     selectHosts(state).some(
       host => host.id !== hostId && selectNeedsAttention(state, host.id),
@@ -36,7 +40,7 @@ export function DesktopHeader({ hostId, action }: DesktopHeaderProps) {
         isSyncing={isRefreshing}
         otherDesktopNeedsAttention={otherDesktopNeedsAttention}
         onSwitchDesktop={() => setSwitcherVisible(true)}
-        action={action}
+        action={isBlocked ? undefined : action}
       />
       <DesktopSwitcher
         visible={isSwitcherVisible}

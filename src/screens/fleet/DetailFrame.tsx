@@ -4,7 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader, Placeholder, ScrollBody } from '../../components';
 import { useStoreDispatch, useStoreSelector } from '../../hooks';
-import { refreshDesktop, selectConnection, selectIsFresh } from '../../redux';
+import {
+  refreshDesktop,
+  selectConnection,
+  selectDesktopBlock,
+  selectIsFresh,
+} from '../../redux';
 import { DesktopFrame } from '../desktop/DesktopFrame';
 
 interface DetailFrameProps {
@@ -28,21 +33,25 @@ export function DetailFrame({
   const isRefreshing = useStoreSelector(
     state => selectConnection(state, hostId).isRefreshing,
   );
+  const isBlocked = useStoreSelector(
+    state => selectDesktopBlock(state, hostId) !== null,
+  );
   // A link can be newer than the cache, so only fresh data shows that a record was removed.
   const absence = useStoreSelector(state =>
     selectIsFresh(state, hostId) ? 'removed' : 'notLoaded',
   );
 
+  const refreshAction = {
+    label: t('common.refresh'),
+    icon: RefreshCw,
+    busy: isRefreshing,
+    onPress: () => dispatch(refreshDesktop(hostId)),
+  };
   const header = (
     <DetailHeader
       title={name ?? t(`fleet.missing.${kind}.header`)}
       onBack={navigation.goBack}
-      action={{
-        label: t('common.refresh'),
-        icon: RefreshCw,
-        busy: isRefreshing,
-        onPress: () => dispatch(refreshDesktop(hostId)),
-      }}
+      action={isBlocked ? undefined : refreshAction}
     />
   );
   return (

@@ -27,7 +27,7 @@ interface DetailListProps {
   /** No record may be in two sections. */
   sections: readonly DetailSection[];
   footer?: ReactNode;
-  hidePlace?: boolean;
+  showAddress?: boolean;
 }
 
 const COLLAPSED_ROW_COUNT = 3;
@@ -48,7 +48,7 @@ export function DetailList({
   header,
   sections,
   footer,
-  hidePlace,
+  showAddress,
 }: DetailListProps) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
@@ -97,7 +97,7 @@ export function DetailList({
       return renderHeading(item);
     }
     if ('reachability' in item) {
-      return <NodeRow hostId={hostId} node={item} hidePlace={hidePlace} />;
+      return <NodeRow hostId={hostId} node={item} showAddress={showAddress} />;
     }
     return 'severity' in item ? (
       <IncidentRow hostId={hostId} incidentId={item.id} />

@@ -1,8 +1,14 @@
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, OptionSheet } from '../../components';
+import {
+  Button,
+  ButtonRow,
+  Column,
+  SettingsRow,
+  Sheet,
+} from '../../components';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants';
 import { useCommand, useStoreDispatch, useStoreSelector } from '../../hooks';
 import { useFormatter } from '../../i18n';
@@ -18,6 +24,8 @@ interface MuteButtonsProps {
   nodes: readonly FleetNode[];
   /** Set when `nodes` are all the nodes of a place. */
   placeId?: string;
+  /** A compact button that shares the row. */
+  children?: ReactNode;
 }
 
 const MUTE_DURATIONS = [
@@ -35,6 +43,7 @@ export function MuteButtons({
   name,
   nodes,
   placeId,
+  children,
 }: MuteButtonsProps) {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
@@ -52,50 +61,61 @@ export function MuteButtons({
     };
   }
 
+  function requestMute(durationMs: number) {
+    setSheetVisible(false);
+    const until = new Date(nowMs + durationMs).toISOString();
+    void dispatch(requestCommand(createCommand(until)));
+  }
+
   const unmuteCommand = createCommand(null);
   // Muting and unmuting share their permission, and exclude each other while they run.
   const { isAvailable, isRunning } = useCommand(unmuteCommand);
   if (!isAvailable) {
-    return null;
+    return children;
   }
+  const isPlace = placeId !== undefined;
   const mutedCount = nodes.filter(node => isNodeMuted(node, nowMs)).length;
   return (
     <>
-      {mutedCount < nodes.length && (
-        <Button
-          variant="secondary"
-          icon={BellOff}
-          label={t('commands.mute.verb')}
-          busy={isRunning}
-          onPress={() => setSheetVisible(true)}
-        />
-      )}
-      {mutedCount > 0 && (
-        <CommandButton
-          variant="secondary"
-          icon={Bell}
-          command={unmuteCommand}
-        />
-      )}
-      <OptionSheet
+      <ButtonRow>
+        {children}
+        {mutedCount < nodes.length && (
+          <Button
+            compact={isPlace}
+            variant="secondary"
+            icon={BellOff}
+            label={t('commands.mute.verb')}
+            busy={isRunning}
+            onPress={() => setSheetVisible(true)}
+          />
+        )}
+        {mutedCount > 0 && (
+          <CommandButton
+            compact={isPlace}
+            variant="secondary"
+            icon={Bell}
+            command={unmuteCommand}
+          />
+        )}
+      </ButtonRow>
+      <Sheet
         visible={isSheetVisible}
         title={t('fleet.mute.sheetTitle', { name })}
-        options={MUTE_DURATIONS.map(({ key, durationMs }) => ({
-          value: durationMs,
-          label: t(`fleet.mute.duration.${key}`),
-          description: t('fleet.mute.until', {
-            time: formatTime(nowMs + durationMs, nowMs),
-          }),
-        }))}
-        onSelect={durationMs =>
-          dispatch(
-            requestCommand(
-              createCommand(new Date(nowMs + durationMs).toISOString()),
-            ),
-          )
-        }
         onClose={() => setSheetVisible(false)}
-      />
+      >
+        <Column gap="none">
+          {MUTE_DURATIONS.map(({ key, durationMs }) => (
+            <SettingsRow
+              key={key}
+              label={t(`fleet.mute.duration.${key}`)}
+              value={t('fleet.mute.until', {
+                time: formatTime(nowMs + durationMs, nowMs),
+              })}
+              onPress={() => requestMute(durationMs)}
+            />
+          ))}
+        </Column>
+      </Sheet>
     </>
   );
 }

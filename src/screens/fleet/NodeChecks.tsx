@@ -25,7 +25,7 @@ interface NodeChecksProps {
   /** Newest first; null until they are read. */
   checks: readonly NodeCheck[] | null;
   failure: Failure | null;
-  onRetry: () => void;
+  onReload: () => void;
 }
 
 // As many bars as stay distinct on a 320-point screen.
@@ -102,7 +102,7 @@ export function NodeChecks({
   node,
   checks,
   failure,
-  onRetry,
+  onReload,
 }: NodeChecksProps) {
   const { t } = useTranslation();
   const checkNow = useCommand({ kind: 'checkNode', hostId, nodeId: node.id });
@@ -126,7 +126,8 @@ export function NodeChecks({
                   : 'commands.checkNode.verb',
               )}
               disabled={checkNow.isRunning}
-              onPress={checkNow.request}
+              // A check that changes nothing about the node would not reload the chart by itself.
+              onPress={() => checkNow.request().then(onReload)}
             />
           )
         }
@@ -148,7 +149,7 @@ export function NodeChecks({
             <TextButton
               label={t('common.retry')}
               aria-label={t('fleet.checks.retry')}
-              onPress={onRetry}
+              onPress={onReload}
             />
           </Row>
         )}

@@ -68,7 +68,7 @@ function NodeDetail({ hostId, node }: { hostId: string; node: FleetNode }) {
             node={node}
             checks={checksRead.value}
             failure={checksRead.failure}
-            onRetry={checksRead.reload}
+            onReload={checksRead.reload}
           />
           {leadIncident && (
             <>

@@ -14,11 +14,11 @@ import { useMuteLabel } from './useMuteLabel';
 interface NodeRowProps {
   hostId: string;
   node: FleetNode;
-  /** Leaves out the place's name, in a list of one place. */
-  hidePlace?: boolean;
+  /** Shows the LAN address instead of the place's name, in a list of one place. */
+  showAddress?: boolean;
 }
 
-function NodeRowContent({ hostId, node, hidePlace }: NodeRowProps) {
+function NodeRowContent({ hostId, node, showAddress }: NodeRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const placeName = useStoreSelector(
@@ -47,7 +47,11 @@ function NodeRowContent({ hostId, node, hidePlace }: NodeRowProps) {
     <StatusRow
       tone={status}
       title={node.name}
-      subtitle={joinDetails(!hidePlace && placeName, describeNode(), muteLabel)}
+      subtitle={joinDetails(
+        showAddress ? node.lanAddress : placeName,
+        describeNode(),
+        muteLabel,
+      )}
       subtitleIcon={muteLabel ? BellOff : undefined}
       status={t(`common.status.${status}`)}
       // `navigate` would replace the params of a Node Detail that lists this row.

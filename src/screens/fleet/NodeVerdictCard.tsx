@@ -38,8 +38,9 @@ export function NodeVerdictCard({
   const areChecksExpired = useStoreSelector(state =>
     selectAreChecksExpired(state, hostId),
   );
+  const isFresh = useStoreSelector(state => selectIsFresh(state, hostId));
   const desktopRoute = useStoreSelector(state =>
-    selectIsFresh(state, hostId) ? selectConnection(state, hostId).route : null,
+    isFresh ? selectConnection(state, hostId).route : null,
   );
   const downtimeLabel = useDowntimeLabel(hostId, node, checks);
   const muteLabel = useMuteLabel(node);
@@ -47,13 +48,16 @@ export function NodeVerdictCard({
   const verdict = getNodeVerdict(node, areChecksExpired);
 
   function describeVerdict(): string {
+    if (!isFresh || verdict === 'checksExpired') {
+      return t('fleet.verdict.lastReported', {
+        status: t(`common.status.${getNodeStatus(node, false)}`),
+      });
+    }
     const failureCount = countLatestFailures(checks);
     if (verdict === 'down' && failureCount > 0) {
       return t('fleet.verdict.down.failedChecks', { count: failureCount });
     }
-    return t(`fleet.verdict.${verdict}.sentence`, {
-      status: t(`common.status.${getNodeStatus(node, false)}`),
-    });
+    return t(`fleet.verdict.${verdict}.sentence`);
   }
 
   return (

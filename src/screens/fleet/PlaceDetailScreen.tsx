@@ -50,7 +50,7 @@ function PlaceDetail({
 
   return (
     <DetailList
-      hidePlace
+      showAddress
       hostId={hostId}
       header={
         <>
@@ -69,18 +69,20 @@ function PlaceDetail({
               onSelect={setSelectedHealth}
             />
           </SummaryCard>
-          <Button
-            variant="secondary"
-            icon={MapPin}
-            label={t('fleet.place.onSite')}
-            onPress={() => navigation.navigate('OnSite')}
-          />
           <MuteButtons
             hostId={hostId}
             name={place.name}
             nodes={nodes}
             placeId={place.id}
-          />
+          >
+            <Button
+              compact
+              variant="secondary"
+              icon={MapPin}
+              label={t('fleet.place.onSite')}
+              onPress={() => navigation.navigate('OnSite')}
+            />
+          </MuteButtons>
         </>
       }
       sections={[

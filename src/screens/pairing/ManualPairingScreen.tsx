@@ -37,6 +37,8 @@ export function ManualPairingScreen({
   );
   const { control, formState, handleSubmit } = useForm({
     resolver: valibotResolver(createManualPairingSchema(t)),
+    // Otherwise an invalid address stops the schema before it checks the code.
+    criteriaMode: 'all',
     defaultValues: { address: '', code: '' },
   });
   const code = useController({ control, name: 'code' });
@@ -125,7 +127,8 @@ export function ManualPairingScreen({
           <DesktopIdentity endpoint={unconfirmedOffer} />
         </Dialog>
       )}
-      <DiscardEntryDialog hasEntry={formState.isDirty} />
+      {/* A successful attempt leaves the screen while it is still busy. */}
+      <DiscardEntryDialog hasEntry={formState.isDirty && !isBusy} />
     </Screen>
   );
 }

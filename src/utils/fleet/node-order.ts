@@ -1,6 +1,5 @@
 import type { FleetNode, Health } from '../../types';
 import { getNodeStatus, getStatusHealth } from '../node-status';
-import { getRowIndex } from '../row-index';
 import { foldText } from '../text-folding';
 
 interface SortEntry {
@@ -37,6 +36,22 @@ function mergeSortedEntries(
   return merged.concat(left.slice(leftIndex));
 }
 
+/** Compares by identity. Most nodes keep their index, which spares them a set lookup. */
+function diffNodes(
+  previousNodes: readonly FleetNode[],
+  nodes: readonly FleetNode[],
+) {
+  const removedNodes = new Set(
+    previousNodes.filter((node, index) => node !== nodes[index]),
+  );
+  const movedOrAddedNodes = nodes.filter(
+    (node, index) => node !== previousNodes[index],
+  );
+  const addedNodes = movedOrAddedNodes.filter(node => !removedNodes.has(node));
+  movedOrAddedNodes.forEach(node => removedNodes.delete(node));
+  return { addedNodes, removedNodes };
+}
+
 /**
  * Returns a function that sorts nodes by name. It keeps its last result, and folds and sorts only
  * the node objects that were not in the previous call.
@@ -46,8 +61,8 @@ export function createNameSorter() {
   let entries: SortEntry[] = [];
 
   return function sortByName(nodes: readonly FleetNode[]): FleetNode[] {
-    const removedNodes = new Set(subtractNodes(previousNodes, nodes));
-    const addedEntries = subtractNodes(nodes, previousNodes)
+    const { addedNodes, removedNodes } = diffNodes(previousNodes, nodes);
+    const addedEntries = addedNodes
       .map(createSortEntry)
       .sort((left, right) => (left.sortKey < right.sortKey ? -1 : 1));
     entries = mergeSortedEntries(
@@ -57,18 +72,6 @@ export function createNameSorter() {
     previousNodes = nodes;
     return entries.map(entry => entry.node);
   };
-}
-
-/** The objects of `nodes` that `otherNodes` lacks. Most keep their index, which saves the lookup. */
-function subtractNodes(
-  nodes: readonly FleetNode[],
-  otherNodes: readonly FleetNode[],
-): FleetNode[] {
-  const otherNodesById = getRowIndex(otherNodes);
-  return nodes.filter(
-    (node, index) =>
-      node !== otherNodes[index] && node !== otherNodesById.get(node.id),
-  );
 }
 
 /** A stable bucket sort by the last reported status, so that the order outlives expired checks. */
