@@ -4,7 +4,7 @@ import { StatusRow } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectRow } from '../../redux';
 import type { AttentionItem } from '../../types';
-import { joinDetails } from './join-details';
+import { joinDetails } from '../../utils';
 
 interface AttentionRowProps {
   hostId: string;
@@ -23,9 +23,9 @@ export function AttentionRow({ hostId, item }: AttentionRowProps) {
       title={item.label}
       subtitle={joinDetails(
         nodeName,
-        item.kind !== 'unknown' && t(`fleet.attention.kind.${item.kind}`),
+        item.kind !== 'unknown' && t(`operations.attention.kind.${item.kind}`),
       )}
-      status={t(`fleet.attention.reason.${item.reason}`)}
+      status={t(`operations.attention.reason.${item.reason}`)}
       onPress={() => navigation.navigate('NeedsAttention', { hostId })}
     />
   );

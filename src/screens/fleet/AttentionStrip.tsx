@@ -5,8 +5,11 @@ import { shallowEqual } from 'react-redux';
 import { Banner } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectNowMs, selectRows } from '../../redux';
-import { ATTENTION_CATEGORIES, countAttentionByCategory } from '../../utils';
-import { joinDetails } from './join-details';
+import {
+  joinDetails,
+  ATTENTION_CATEGORIES,
+  countAttentionByCategory,
+} from '../../utils';
 
 /** Renders nothing while no item needs attention. */
 export function AttentionStrip({ hostId }: { hostId: string }) {

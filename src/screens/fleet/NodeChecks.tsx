@@ -15,9 +15,8 @@ import { useCommand, useStoreSelector } from '../../hooks';
 import { useFormatter } from '../../i18n';
 import { selectAreChecksExpired, selectIsFresh } from '../../redux';
 import type { Failure, FleetNode, NodeCheck } from '../../types';
-import { summarizeChecks } from '../../utils';
+import { joinDetails, summarizeChecks } from '../../utils';
 import { useTimeLabel } from '../incidents/useTimeLabel';
-import { joinDetails } from './join-details';
 
 interface NodeChecksProps {
   hostId: string;

@@ -6,8 +6,7 @@ import { StatusRow } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectAreChecksExpired, selectRow } from '../../redux';
 import type { FleetNode } from '../../types';
-import { getNodeStatus } from '../../utils';
-import { joinDetails } from './join-details';
+import { joinDetails, getNodeStatus } from '../../utils';
 import { useDowntimeLabel } from './useDowntimeLabel';
 import { useMuteLabel } from './useMuteLabel';
 

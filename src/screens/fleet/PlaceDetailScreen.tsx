@@ -12,11 +12,14 @@ import {
   selectSiteNodes,
 } from '../../redux';
 import type { Health, ScreenProps } from '../../types';
-import { filterNodesByHealth, type PlaceSummary } from '../../utils';
+import {
+  joinDetails,
+  filterNodesByHealth,
+  type PlaceSummary,
+} from '../../utils';
 import { DetailFrame } from './DetailFrame';
 import { DetailList } from './DetailList';
 import { HealthFigures } from './HealthFigures';
-import { joinDetails } from './join-details';
 import { MuteButtons } from './MuteButtons';
 import { useSortedNodes } from './useSortedNodes';
 

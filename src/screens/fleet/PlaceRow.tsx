@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusRow } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectMutedNodeCount } from '../../redux';
-import type { PlaceSummary } from '../../utils';
-import { joinDetails } from './join-details';
+import { joinDetails, type PlaceSummary } from '../../utils';
 
 interface PlaceRowProps {
   hostId: string;

@@ -17,9 +17,9 @@ import {
   Text,
 } from '../../components';
 import type { PairingOffer, ScreenProps } from '../../types';
+import { LeaveDialog } from '../forms/LeaveDialog';
 import { LocalNetworkBanner } from '../tools/LocalNetworkGate';
 import { DesktopIdentity } from './DesktopIdentity';
-import { DiscardEntryDialog } from './DiscardEntryDialog';
 import {
   createManualPairingSchema,
   parsePastedOffer,
@@ -128,7 +128,10 @@ export function ManualPairingScreen({
         </Dialog>
       )}
       {/* A successful attempt leaves the screen while it is still busy. */}
-      <DiscardEntryDialog hasEntry={formState.isDirty && !isBusy} />
+      <LeaveDialog
+        shouldAsk={formState.isDirty && !isBusy}
+        title={t('pairing.manual.discardQuestion')}
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { formatAppLink } from '../../../src/utils';
 import { buildAttentionItem, generateFleet } from '../../desktop';
 import { expect, expectAccessible, test } from '../support';
 import {
@@ -26,6 +27,26 @@ test('lists places in the order down, warning, ok', async ({
   await page.getByRole('tab', { name: 'Places' }).click();
 
   await expectRowNames(page, ['Harbour Dental', 'Café Müller', 'Studio']);
+});
+
+test('a link to a place leaves Fleet on its Places segment', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openFleet(openApp);
+
+  await app.phone.links.deliverUrl(
+    formatAppLink({
+      action: 'place',
+      hostId: app.desktop.host.id,
+      id: 'studio',
+    }),
+  );
+  await getButton(page, 'Back').click();
+
+  await expect(
+    page.getByRole('tab', { name: 'Places', selected: true }),
+  ).toBeVisible();
 });
 
 test('moves a node up when it goes down', async ({ page, openApp }) => {
