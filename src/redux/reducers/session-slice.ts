@@ -18,7 +18,7 @@ interface SessionState {
   backgroundedAtElapsedMs: number | null;
   /** The app is locked while App Lock is on and this is false. */
   isAuthenticated: boolean;
-  /** Rises each time authentication expires, so a command can detect a lock in between. */
+  /** Rises as each lock ends, so a command can detect a lock in between. */
   lockCount: number;
   clock: ClockReading;
   network: NetworkSnapshot | null;
@@ -37,7 +37,6 @@ const initialState: SessionState = {
 
 function expireAuthentication(state: SessionState) {
   state.isAuthenticated = false;
-  state.lockCount += 1;
 }
 
 export const sessionSlice = createSlice({
@@ -75,6 +74,7 @@ export const sessionSlice = createSlice({
     rootUnmounted: expireAuthentication,
     userAuthenticated(state) {
       state.isAuthenticated = true;
+      state.lockCount += 1;
     },
     clockTicked(state, action: PayloadAction<ClockReading>) {
       state.clock = action.payload;

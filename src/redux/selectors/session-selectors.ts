@@ -18,8 +18,7 @@ export const selectIsConcealed = (state: StoreState) =>
 
 /** Whether the app is locked, or has been at any time since `lockCount` was read. */
 export const selectHasLockedSince = (state: StoreState, lockCount: number) =>
-  selectIsLocked(state) ||
-  (state.settings.appLock && state.session.lockCount !== lockCount);
+  selectIsLocked(state) || state.session.lockCount !== lockCount;
 
 /** Wall time, updated every few seconds in the foreground and at each refresh. */
 export const selectNowMs = (state: StoreState) => state.session.clock.nowMs;

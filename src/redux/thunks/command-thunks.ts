@@ -74,11 +74,12 @@ function sendCommand(
     if (!host || selectIsCommandRunning(getState(), command)) {
       return null;
     }
+    const confirmedAt = dispatch(tickClock());
     const record: CommandRecord = {
       id: bytesToHex(phone.device.getRandomBytes(COMMAND_ID_BYTES)),
       command,
       subjectName,
-      confirmedAtMs: dispatch(tickClock()).nowMs,
+      confirmedAtMs: confirmedAt.nowMs,
       epoch: selectCache(getState(), host.id).epoch,
       outcome: null,
       hasNotice: false,
@@ -117,6 +118,7 @@ function sendCommand(
           clock: phone.clock,
           record,
           rule: selectCommandRule(getState(), command),
+          confirmedAtElapsedMs: confirmedAt.elapsedMs,
           getRefusal,
         });
 

@@ -50,11 +50,13 @@ export interface ListRead {
   firstRoute?: Route;
 }
 
-interface ListReply {
+export interface ListReply {
   envelope: Envelope;
   /** Not yet validated. */
   rows: readonly unknown[];
   route: Route;
+  /** A wall time that the desktop has accepted. */
+  signedAtMs: number;
 }
 
 /** Reads and merges one list. Rejects with `DesktopError` unless the reply carried it. */
@@ -82,6 +84,6 @@ export function readList({
     if (!isApplied || !rows) {
       throw new DesktopError('invalidReply');
     }
-    return { envelope, rows, route: reply.route };
+    return { envelope, rows, route: reply.route, signedAtMs: reply.signedAtMs };
   };
 }

@@ -1,6 +1,6 @@
 import { COMMAND_RETENTION_MS } from '../../constants';
 import { queryCommand } from '../../services';
-import type { PairedHost, Route } from '../../types';
+import type { PairedHost } from '../../types';
 import { appendQuery, DesktopError, getFailure } from '../../utils';
 import { commandSettled } from '../reducers/commands-slice';
 import {
@@ -21,19 +21,18 @@ import { selectNowMs } from '../selectors/session-selectors';
 import type { Thunk } from '../store/store-types';
 import { syncMessages } from './message-sync-thunks';
 import { tickClock } from './phone-thunks';
-import { applyEnvelope, readList } from './read-thunks';
+import { applyEnvelope, readList, type ListReply } from './read-thunks';
 
 const WHOLE_LISTS = ['incidents', 'places', 'attention', 'power'] as const;
 
-/** Reads `/fleet`, then only the lists that are behind its revision. Resolves the route used. */
-function readChangedLists(host: PairedHost): Thunk<Promise<Route>> {
+/** Reads `/fleet`, then only the lists that are behind its revision. Resolves the `/fleet` reply. */
+function readChangedLists(host: PairedHost): Thunk<Promise<ListReply>> {
   return async (dispatch, getState) => {
     const { nodes, epoch } = selectCache(getState(), host.id);
     const since = nodes.revision;
     const path = appendQuery('/fleet', since === null ? {} : { since, epoch });
-    const { envelope, route } = await dispatch(
-      readList({ host, path, list: 'nodes' }),
-    );
+    const fleetReply = await dispatch(readList({ host, path, list: 'nodes' }));
+    const { envelope, route } = fleetReply;
 
     const cache = selectCache(getState(), host.id);
     if (cache.nodes.revision !== envelope.revision) {
@@ -69,12 +68,12 @@ function readChangedLists(host: PairedHost): Thunk<Promise<Route>> {
     // Every read ends before the refresh does, so two refreshes never overlap.
     await Promise.allSettled(reads);
     await Promise.all(reads);
-    return route;
+    return fleetReply;
   };
 }
 
 function queryUnknownCommands(host: PairedHost): Thunk<Promise<void>> {
-  return async (dispatch, getState, { clients, phone }) => {
+  return async (dispatch, getState, { clients }) => {
     const records = selectCommandRecords(getState()).filter(
       ({ command, outcome, confirmedAtMs }) =>
         command.hostId === host.id &&
@@ -85,19 +84,12 @@ function queryUnknownCommands(host: PairedHost): Thunk<Promise<void>> {
       records.map(async record => {
         const { outcome, envelope } = await queryCommand(
           clients.getClient(host),
-          phone.clock,
           record,
         );
         if (envelope) {
           dispatch(applyEnvelope(host, envelope, 'change'));
         }
-        // A restored desktop may have lost its record of a command that it ran.
-        const isSameEpoch =
-          record.epoch === selectCache(getState(), host.id).epoch;
-        if (
-          outcome.status !== 'unknown' &&
-          (outcome.status !== 'notSent' || isSameEpoch)
-        ) {
+        if (outcome.status !== 'unknown') {
           dispatch(commandSettled({ id: record.id, outcome }));
         }
       }),
@@ -116,22 +108,32 @@ export function refreshDesktop(hostId: string): Thunk<Promise<void>> {
       const startedAt = dispatch(tickClock());
       dispatch(refreshStarted({ hostId }));
       const result = await dispatch(readChangedLists(host)).then(
-        route => ({ route, failure: null }),
-        (error: unknown) => ({ route: null, failure: getFailure(error) }),
+        ({ route, signedAtMs }) => ({ route, signedAtMs, failure: null }),
+        (error: unknown) => ({ failure: getFailure(error) }),
       );
       if (!selectIsPairingActive(getState(), host)) {
         return;
       }
-      dispatch(tickClock());
-      if (result.failure === null || result.failure === 'licenceInactive') {
-        dispatch(hostSeen({ hostId, nowMs: startedAt.nowMs }));
-      }
+      const endedAt = dispatch(tickClock());
       if (result.failure === null) {
-        dispatch(refreshSucceeded({ hostId, route: result.route, startedAt }));
+        // The clock may have been wrong at the start, which would date the data in the future.
+        const { route, signedAtMs: nowMs } = result;
+        dispatch(hostSeen({ hostId, nowMs }));
+        dispatch(
+          refreshSucceeded({
+            hostId,
+            route,
+            startedAt: { ...startedAt, nowMs },
+          }),
+        );
         await dispatch(queryUnknownCommands(host));
         return;
       }
       const { failure } = result;
+      if (failure === 'licenceInactive') {
+        const nowMs = Math.min(startedAt.nowMs, endedAt.nowMs);
+        dispatch(hostSeen({ hostId, nowMs }));
+      }
       eventLog.recordFailure('refreshFailed', failure);
       dispatch(
         failure === 'revoked' || failure === 'keyMissing'

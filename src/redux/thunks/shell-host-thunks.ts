@@ -77,8 +77,9 @@ export function saveShellHost(
       secretRef: login.secretRef,
     };
     const isStored = await dispatch(storeHost(host.id, host));
-    if (!isStored) {
-      await dispatch(storeHost(host.id, previousHost));
+    if (!isStored && !(await dispatch(storeHost(host.id, previousHost)))) {
+      // Storage may now hold either login, so both secrets stay until the next startup.
+      return 'storageFailed';
     }
 
     const unusedRef = isStored ? previousHost?.secretRef : secretRef;

@@ -4,9 +4,9 @@ import {
   removeDeviceKey,
 } from '../../services';
 import { getFailure } from '../../utils';
-import { pairingLost } from '../reducers/pairings-slice';
+import { hostUnpaired, pairingLost } from '../reducers/pairings-slice';
 import { startupChanged } from '../reducers/session-slice';
-import { selectHosts } from '../selectors/desktop-selectors';
+import { selectHost, selectHosts } from '../selectors/desktop-selectors';
 import { selectIsReady } from '../selectors/session-selectors';
 import type { Thunk } from '../store/store-types';
 import { tickClock } from './phone-thunks';
@@ -35,6 +35,27 @@ function reconcileDeviceKeys(): Thunk<Promise<void>> {
   };
 }
 
+/** Slices are stored one by one, so a kill can leave data behind after its pairing has ended. */
+function removeOrphanedHostData(): Thunk {
+  return (dispatch, getState) => {
+    const { cache, alerts, commands, recoveries } = getState();
+    const hostIds = new Set([
+      ...Object.keys(cache.byHostId),
+      ...Object.keys(alerts.ledgerByHostId),
+      ...commands.records.map(record => record.command.hostId),
+      ...recoveries.entries.map(entry => entry.hostId),
+    ]);
+    for (const hostId of hostIds) {
+      const host = selectHost(getState(), hostId);
+      if (!host) {
+        dispatch(hostUnpaired({ hostId }));
+      } else if (host.pairingLoss) {
+        dispatch(pairingLost({ hostId, loss: host.pairingLoss }));
+      }
+    }
+  };
+}
+
 /** Resolves once startup is `ready` or `failed`. After a failure, a new call retries. */
 export function loadStoredState(): Thunk<Promise<void>> {
   return (dispatch, getState, { persistence, eventLog, runSerially }) =>
@@ -49,6 +70,7 @@ export function loadStoredState(): Thunk<Promise<void>> {
         dispatch(startupChanged('failed'));
         return;
       }
+      dispatch(removeOrphanedHostData());
       await dispatch(reconcileDeviceKeys());
       await dispatch(removeUnusedShellSecrets());
       dispatch(tickClock());

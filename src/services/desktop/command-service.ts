@@ -25,6 +25,8 @@ import type { DesktopClient, RoutedReply } from './desktop-client';
 const STATUS_QUERY_INTERVAL_MS = SECOND_MS;
 // After this many queries in a row go unanswered, the user hears "Outcome unknown" instead of waiting.
 const MAX_UNANSWERED_QUERIES = 3;
+// An error reply has no epoch, and this is the smallest read that does.
+const EPOCH_READ_PATH = '/messages?limit=1';
 
 /** After a POST, these failures leave open whether the desktop ran the command. */
 const LOST_REPLY_FAILURES: readonly Failure[] = [
@@ -51,13 +53,15 @@ export interface CommandDelivery {
   clock: Clock;
   record: CommandRecord;
   rule: CommandRule;
+  /** The monotonic time of the confirmation. */
+  confirmedAtElapsedMs: number;
   /** Evaluated immediately before each POST. A failure cancels it. */
   getRefusal(): Failure | null;
 }
 
 type QueryAnswer =
   | { state: 'settled'; result: CommandResult }
-  | { state: 'neverArrived'; route: Route }
+  | { state: 'unrecorded'; reply: RoutedReply }
   | { state: 'running' | 'unanswered' };
 
 const UNKNOWN_RESULT: CommandResult = {
@@ -88,7 +92,7 @@ async function queryStatus(
       return { state: 'running' };
     }
     if (reply.status === 404 && getReplyFailure(reply) === 'unknownCommand') {
-      return { state: 'neverArrived', route: reply.route };
+      return { state: 'unrecorded', reply };
     }
     return { state: 'settled', result: createDoneResult(reply) };
   } catch (error) {
@@ -102,22 +106,34 @@ async function queryStatus(
   }
 }
 
+/** A restored desktop may have lost its record of a command that it ran, so `unknownCommand` needs this check after it. */
+function verifyEpoch(
+  client: DesktopClient,
+  record: CommandRecord,
+  route: Route,
+): Promise<boolean> {
+  return client
+    .request({ method: 'GET', path: EPOCH_READ_PATH }, route)
+    .then(reply => parseReply(reply).epoch === record.epoch)
+    .catch(() => false);
+}
+
 /** Asks once about a command whose reply was lost. Never sends it. */
 export async function queryCommand(
   client: DesktopClient,
-  clock: Clock,
   record: CommandRecord,
 ): Promise<CommandResult> {
-  const ageMs = clock.getWallTimeMs() - record.confirmedAtMs;
   const answer = await queryStatus(client, record);
-  if (answer.state === 'settled') {
-    return answer.result;
+  if (answer.state !== 'unrecorded') {
+    return answer.state === 'settled' ? answer.result : UNKNOWN_RESULT;
   }
+  const { signedAtMs, route } = answer.reply;
+  const ageMs = signedAtMs - record.confirmedAtMs;
   // Earlier, a delayed POST could still arrive; later, the desktop may have forgotten the id.
   const isAbsenceConclusive =
     ageMs > COMMAND_LIFETIME_MS + MAX_CLOCK_SKEW_MS &&
     ageMs < COMMAND_RETENTION_MS - 2 * MAX_CLOCK_SKEW_MS;
-  return answer.state === 'neverArrived' && isAbsenceConclusive
+  return isAbsenceConclusive && (await verifyEpoch(client, record, route))
     ? { outcome: { status: 'notSent', failure: 'unreachable' } }
     : UNKNOWN_RESULT;
 }
@@ -128,18 +144,21 @@ export async function deliverCommand({
   clock,
   record,
   rule,
+  confirmedAtElapsedMs,
   getRefusal,
 }: CommandDelivery): Promise<CommandResult> {
-  const deadlineElapsedMs = clock.getElapsedMs() + COMMAND_LIFETIME_MS;
+  const deadlineElapsedMs = confirmedAtElapsedMs + COMMAND_LIFETIME_MS;
   const notAfterMs = record.confirmedAtMs + COMMAND_LIFETIME_MS;
   const body = JSON.stringify({
     ...rule.body,
     commandId: record.id,
     notAfter: new Date(notAfterMs).toISOString(),
   });
+  // Also after the clock is set back, which would leave `notAfter` far in the future.
   const isExpired = () =>
     clock.getElapsedMs() >= deadlineElapsedMs ||
-    clock.getWallTimeMs() >= notAfterMs;
+    Math.abs(clock.getWallTimeMs() - record.confirmedAtMs) >=
+      COMMAND_LIFETIME_MS;
 
   async function postCommand(route: Route): Promise<CommandResult> {
     let wasDispatched = false;
@@ -176,8 +195,11 @@ export async function deliverCommand({
       if (answer.state === 'settled') {
         return answer.result;
       }
-      if (answer.state === 'neverArrived') {
-        const result = await postCommand(answer.route);
+      if (answer.state === 'unrecorded') {
+        if (!(await verifyEpoch(client, record, answer.reply.route))) {
+          return UNKNOWN_RESULT;
+        }
+        const result = await postCommand(answer.reply.route);
         // A refusal of this POST says nothing about the earlier one, which may still be in transit.
         if (result.outcome.status !== 'unknown') {
           return result.outcome.status === 'done' ? result : UNKNOWN_RESULT;

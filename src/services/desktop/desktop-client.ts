@@ -25,6 +25,8 @@ const LIVE_FEED_PATH = '/live';
 
 export interface RoutedReply extends HttpReply {
   route: Route;
+  /** The request's timestamp. Unless the status is 401, it is within the skew limit of the desktop's clock. */
+  signedAtMs: number;
 }
 
 /** Each request resolves for any HTTP status, and otherwise rejects with a `DesktopError`. */
@@ -89,13 +91,11 @@ export function createDesktopClient(
     { signal, beforeSend }: { signal?: AbortSignal; beforeSend?: () => void },
   ): Promise<RoutedReply> {
     const deviceKey = await getKey();
+    let signedAtMs = 0;
     const createHeaders = () => {
       beforeSend?.();
-      return createSignatureHeaders(
-        deviceKey,
-        request,
-        phone.clock.getWallTimeMs(),
-      );
+      signedAtMs = phone.clock.getWallTimeMs();
+      return createSignatureHeaders(deviceKey, request, signedAtMs);
     };
     try {
       const reply = await options.sendHttp({
@@ -105,7 +105,7 @@ export function createDesktopClient(
         signal,
         createHeaders,
       });
-      return { ...reply, route };
+      return { ...reply, route, signedAtMs };
     } catch (error) {
       if (error instanceof PinMismatchError) {
         // Another paired desktop at this address only means that ours is not on this LAN.

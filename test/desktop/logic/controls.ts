@@ -107,6 +107,8 @@ export function createEventControls(state: DesktopState) {
       writeLog(state, 'Restored from a backup');
       publishChanges(state, new Map());
     },
+    /** As after a restore from a backup that is older than every command. */
+    forgetCommands: () => state.ledger.clear(),
     setAiProvider(provider: string): void {
       state.aiProvider = provider;
       store.commitRevision();

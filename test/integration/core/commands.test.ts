@@ -127,6 +127,13 @@ describe('nothing is sent', () => {
   test.each([
     ['a cancel', app => app.dispatch(confirmationClosed())],
     ['a lock', lockAndUnlock],
+    [
+      'a lock and turning App Lock off',
+      app => {
+        lockAndUnlock(app);
+        app.dispatch(settingsChanged({ appLock: false }));
+      },
+    ],
     ['a restart', app => app.restart()],
     [
       'a withdrawn permission',

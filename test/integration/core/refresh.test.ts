@@ -225,3 +225,17 @@ describe('freshness', () => {
     expect(selectIsFresh(app.getState(), app.hostId)).toBe(false);
   });
 });
+
+test('a clock that is corrected during a refresh does not date the data in the future', async () => {
+  const app = await startPollingApp();
+  app.server.setFaults({ silentLan: true });
+  app.controls.clock.shiftWallClock(DAY_MS);
+  const refresh = app.refresh();
+  await waitUntil(() => app.getConnection().isRefreshing);
+
+  app.controls.clock.resetWallClock();
+  await refresh;
+
+  expect(app.getConnection().route).toBe('mesh');
+  expect(app.getCache().syncedAtMs).toBeLessThanOrEqual(Date.now());
+});

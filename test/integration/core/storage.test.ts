@@ -5,6 +5,7 @@ import {
   selectHosts,
   selectIsLocked,
   settingsChanged,
+  unpairDesktop,
 } from '../../../src/redux';
 import { generateFleet } from '../../desktop';
 import { startPairedApp, stopTestApps } from '../../support/test-app';
@@ -117,4 +118,17 @@ test('a failed write is repeated at the next flush', async () => {
   await app.restart();
 
   expect(app.getState().settings.theme).toBe('light');
+});
+
+test('a cache that outlived its pairing in storage is removed at the next launch', async () => {
+  const app = await startStoredApp();
+  const cacheEntries = Object.entries(app.controls.storage.getEntries()).filter(
+    ([key]) => key.startsWith('cache'),
+  );
+  await app.dispatch(unpairDesktop(app.hostId));
+  cacheEntries.forEach(entry => app.controls.storage.setEntry(...entry));
+
+  await app.killAndRelaunch();
+
+  expect(app.getState().cache.byHostId).toEqual({});
 });

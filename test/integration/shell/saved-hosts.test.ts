@@ -3,6 +3,7 @@ import {
   saveShellHost,
   selectShellBlock,
   selectShellHosts,
+  settingsChanged,
 } from '../../../src/redux';
 import { readShellSecret, writeShellSecret } from '../../../src/services';
 import { buildShellHost } from '../../support/shell-hosts';
@@ -105,6 +106,25 @@ describe('saved hosts', () => {
     await app.restart();
 
     expect(countSecrets()).toBe(1);
+  });
+
+  test('keep a whole login when an edit is stored but its rollback is not', async () => {
+    const store = app.phone.storage.open(
+      app.controls.secrets.getItems()['storage-key'].value,
+    );
+    const { write } = store;
+    store.write = (key, value) => {
+      if (!value.includes('renamed')) {
+        throw new Error('The disk is full');
+      }
+      write(key, value);
+    };
+    app.dispatch(settingsChanged({ theme: 'light' }));
+
+    await saveHost({ label: 'renamed' }, 'second-password');
+    await app.killAndRelaunch();
+
+    expect(await listLogins()).toEqual([['renamed', 'second-password']]);
   });
 
   describe.each([
