@@ -39,7 +39,11 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      roots: ['<rootDir>/test/unit', '<rootDir>/test/integration'],
+      roots: [
+        '<rootDir>/test/unit',
+        '<rootDir>/test/integration',
+        '<rootDir>/test/simulation',
+      ],
       testMatch: ['**/*.test.ts'],
       transform: {
         '\\.(js|ts|tsx)$': '<rootDir>/test/support/esbuild-transformer.js',
