@@ -1,3 +1,4 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { COMMAND_RETENTION_MS } from '../../constants';
 import type { Command, Failure } from '../../types';
 import { getCommandRule, getCommandTerms } from '../../utils';
@@ -70,15 +71,23 @@ export function selectCommandRefusal(
   return rule.refusal ?? null;
 }
 
+// Memoized, because the terms of a power command list every node behind its target.
+const selectCommandTerms = createSelector(
+  [
+    (_state: StoreState, command: Command) => command,
+    (state: StoreState, command: Command) => selectCache(state, command.hostId),
+  ],
+  getCommandTerms,
+);
+
 /** As `selectCommandRefusal`, and also refuses a request whose terms have changed since it was made. */
 export function selectRequestRefusal(
   state: StoreState,
   { command, terms }: CommandRequest,
 ): Failure | null {
-  const cache = selectCache(state, command.hostId);
   return (
     selectCommandRefusal(state, command) ??
-    (getCommandTerms(command, cache) === terms ? null : 'termsChanged')
+    (selectCommandTerms(state, command) === terms ? null : 'termsChanged')
   );
 }
 

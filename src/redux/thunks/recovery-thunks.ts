@@ -1,3 +1,4 @@
+import { MAX_CLOCK_SKEW_MS } from '../../constants';
 import type { CommandRecord, Recovery } from '../../types';
 import {
   advanceRecovery,
@@ -47,7 +48,10 @@ export function startRecoveries(record: CommandRecord): Thunk {
         action,
         subjectName: record.subjectName,
         sentAtMs: confirmedAtMs,
-        baselineMs: Math.max(confirmedAtMs, ...desktopTimes),
+        baselineMs: Math.min(
+          Math.max(confirmedAtMs, ...desktopTimes),
+          confirmedAtMs + MAX_CLOCK_SKEW_MS,
+        ),
         hasRun: false,
         wasDown: selectFreshNodeStatus(getState(), hostId, nodeId) === 'down',
         downAtMs: null,

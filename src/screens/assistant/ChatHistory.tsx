@@ -13,6 +13,7 @@ import { useFormatter } from '../../i18n';
 import {
   selectAnswerState,
   selectConversation,
+  selectIsFresh,
   selectTodayStartMs,
 } from '../../redux';
 import { sizes, spacing } from '../../themes';
@@ -51,7 +52,8 @@ function AnswerStatus({ hostId }: { hostId: string }) {
   const answerState = useStoreSelector(state =>
     selectAnswerState(state, hostId),
   );
-  if (answerState === 'idle') {
+  const isFresh = useStoreSelector(state => selectIsFresh(state, hostId));
+  if (answerState === 'idle' || !isFresh) {
     return null;
   }
   return (

@@ -1,4 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Banner,
@@ -8,9 +9,14 @@ import {
   Text,
 } from '../../components';
 import { useStoreSelector } from '../../hooks';
-import { selectCache, selectFreshNodeStatus } from '../../redux';
+import {
+  selectAreChecksExpired,
+  selectCache,
+  selectIsFresh,
+} from '../../redux';
 import type { FleetNode } from '../../types';
 import {
+  countNodeHealth,
   getPowerCommandAction,
   getPowerPreview,
   type PowerCommand,
@@ -28,11 +34,14 @@ function NodesBehindRow({
 }) {
   const { t } = useTranslation();
   const count = nodes.length;
-  const downCount = useStoreSelector(
+  // "Already down" makes a command look harmless, so it is never said from old data.
+  const isStatusOutdated = useStoreSelector(
     state =>
-      nodes.filter(
-        node => selectFreshNodeStatus(state, hostId, node.id) === 'down',
-      ).length,
+      !selectIsFresh(state, hostId) || selectAreChecksExpired(state, hostId),
+  );
+  const downCount = useMemo(
+    () => countNodeHealth(nodes, isStatusOutdated).down,
+    [nodes, isStatusOutdated],
   );
 
   let value = t('commands.preview.devices', { count });
@@ -54,7 +63,10 @@ export function PowerEffect({ command }: { command: PowerCommand }) {
   const { t } = useTranslation();
   const { hostId } = command;
   const cache = useStoreSelector(state => selectCache(state, hostId));
-  const preview = getPowerPreview(command, cache);
+  const preview = useMemo(
+    () => getPowerPreview(command, cache),
+    [command, cache],
+  );
   const nodeNames = useNodeNames(hostId, preview?.nodeIds ?? []);
   const action = getPowerCommandAction(command);
   if (!preview || action === 'on') {

@@ -22,8 +22,3 @@ export async function openOperations(page: Page, tileName?: string) {
 export async function openNode(page: Page, name: string) {
   await page.getByRole('button', { name: new RegExp(`^${name},`) }).click();
 }
-
-export async function sendQuestion(page: Page, question: string) {
-  await page.getByRole('textbox', { name: 'Question' }).fill(question);
-  await getButton(page, 'Send').click();
-}

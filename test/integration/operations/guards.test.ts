@@ -161,8 +161,8 @@ describe('a cycle with an unknown outcome', () => {
         .some(({ url }) => url.endsWith('/cycle')),
     );
     await app.killAndRelaunch();
-    app.server.setFaults({ loseRequests: false });
     await app.refresh();
+    app.server.setFaults({ loseRequests: false });
     return { app, recordId: selectCommandRecords(app.getState())[0].id };
   }
 
