@@ -1,4 +1,4 @@
-import { AppRegistry, Platform } from 'react-native';
+import { AppRegistry, AppState, Platform } from 'react-native';
 import { backgroundAdapter } from '../../src/services/native/background-adapter';
 import { describePlatform } from './support/describe-platform';
 import { nativeModules } from './support/fake-native-modules';
@@ -69,6 +69,40 @@ describe.each(DELIVERIES)('a run delivered by %s', (_name, deliver) => {
 
     expect(task).toHaveBeenCalledTimes(1);
     expect(finish.mock.calls).toEqual([[TASK_ID]]);
+  });
+});
+
+describe('a launch in the background', () => {
+  const emitAppState = state =>
+    emitNativeEvent('appStateDidChange', { app_state: state });
+
+  beforeEach(async () => {
+    // AppState subscribes to native events when it is first read.
+    expect(AppState.currentState).toBe('active');
+    emitAppState('background');
+    void backgroundAdapter.register(async () => {});
+    await flushPromises();
+  });
+
+  afterEach(() => emitAppState('active'));
+
+  describePlatform('ios', () => {
+    test('configures at once, to receive the pending run', () => {
+      expect(configure).toHaveBeenCalledTimes(1);
+    });
+  });
+
+  describePlatform('android', () => {
+    test('does not reschedule the running job', () => {
+      expect(configure).not.toHaveBeenCalled();
+    });
+
+    test('configures once the user opens the app', async () => {
+      emitAppState('active');
+      await flushPromises();
+
+      expect(configure).toHaveBeenCalledTimes(1);
+    });
   });
 });
 

@@ -1,8 +1,20 @@
+import { AppState, Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import type { BackgroundAdapter } from '../../types';
 
 // The shortest period that either system accepts.
 const FETCH_INTERVAL_MINUTES = 15;
+
+function waitUntilActive(): Promise<void> {
+  return new Promise(resolve => {
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        subscription.remove();
+        resolve();
+      }
+    });
+  });
+}
 
 export const backgroundAdapter: BackgroundAdapter = {
   async register(task) {
@@ -14,6 +26,11 @@ export const backgroundAdapter: BackgroundAdapter = {
     BackgroundFetch.registerHeadlessTask(async ({ taskId, timeout }) =>
       timeout ? BackgroundFetch.finish(taskId) : runTask(taskId),
     );
+
+    // On Android `configure` reschedules the job, which would end the run that started this process.
+    if (Platform.OS === 'android' && AppState.currentState !== 'active') {
+      await waitUntilActive();
+    }
 
     try {
       await BackgroundFetch.configure(
