@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 import { createNativePhone } from '../../src/services/native';
+import { createLinksAdapter } from '../../src/services/native/links-adapter';
 import { describePlatform } from './support/describe-platform';
 import { nativeModules } from './support/fake-native-modules';
 import { emitNativeEvent } from './support/native-events';
@@ -89,6 +90,18 @@ describe('links', () => {
     emitNativeEvent('url', { url: 'lanward://incidents' });
 
     expect(onUrl.mock.calls).toEqual([['lanward://fleet']]);
+  });
+
+  test('delivers a URL that precedes the first subscriber, once', () => {
+    const links = createLinksAdapter();
+    const onUrl = jest.fn();
+    emitNativeEvent('url', { url: 'lanward://incidents' });
+
+    const unsubscribe = links.subscribe(onUrl);
+    unsubscribe();
+    links.subscribe(onUrl);
+
+    expect(onUrl.mock.calls).toEqual([['lanward://incidents']]);
   });
 
   test('rejects a URL that no app handles', async () => {

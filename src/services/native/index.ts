@@ -8,7 +8,7 @@ import { deviceAdapter } from './device-adapter';
 import { discoveryAdapter } from './discovery-adapter';
 import { hapticsAdapter } from './haptics-adapter';
 import { lifecycleAdapter } from './lifecycle-adapter';
-import { linksAdapter } from './links-adapter';
+import { createLinksAdapter } from './links-adapter';
 import { createNetworkAdapter } from './network-adapter';
 import { createNotificationsAdapter } from './notifications-adapter';
 import { OfflinePage } from './OfflinePage';
@@ -37,7 +37,7 @@ export function createNativePhone(): Phone {
     lifecycle: lifecycleAdapter,
     permissions: createPermissionsAdapter(),
     biometrics: biometricsAdapter,
-    links: linksAdapter,
+    links: createLinksAdapter(),
     haptics: hapticsAdapter,
     clipboard: clipboardAdapter,
     sharing: sharingAdapter,

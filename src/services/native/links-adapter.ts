@@ -1,19 +1,20 @@
 import { Linking } from 'react-native';
 import type { LinksAdapter } from '../../types';
+import { createUrlRelay } from './url-relay';
 
-export const linksAdapter: LinksAdapter = {
-  getInitialUrl: () => Linking.getInitialURL(),
+export function createLinksAdapter(): LinksAdapter {
+  // After a background launch on iOS, the link that opens the app is an event, not the initial URL.
+  const relay = createUrlRelay();
+  Linking.addEventListener('url', ({ url }) => relay.publish(url));
 
-  subscribe(onUrl) {
-    const subscription = Linking.addEventListener('url', ({ url }) =>
-      onUrl(url),
-    );
-    return () => subscription.remove();
-  },
+  return {
+    getInitialUrl: () => Linking.getInitialURL(),
+    subscribe: relay.subscribe,
 
-  async openUrl(url) {
-    await Linking.openURL(url);
-  },
+    async openUrl(url) {
+      await Linking.openURL(url);
+    },
 
-  openVpnSettings: () => Linking.sendIntent('android.settings.VPN_SETTINGS'),
-};
+    openVpnSettings: () => Linking.sendIntent('android.settings.VPN_SETTINGS'),
+  };
+}

@@ -5,16 +5,16 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { NotificationsAdapter } from '../../types';
+import { createUrlRelay } from './url-relay';
 
 /** The `data` of a notification. `postedAt` tells apart two notifications with one id. */
 export function createPressData(url: string): Notification['data'] {
   return { url, postedAt: String(Date.now()) };
 }
 
-/** Starts collecting taps at once, and holds the last one until there is a subscriber. */
+/** Starts collecting taps at once. */
 export function listenForPresses(): NotificationsAdapter['subscribeToPress'] {
-  const subscribers = new Set<(url: string) => void>();
-  let pendingUrl: string | null = null;
+  const relay = createUrlRelay();
   let lastPressKey: string | null = null;
 
   function reportPress(notification: Notification | undefined) {
@@ -24,8 +24,7 @@ export function listenForPresses(): NotificationsAdapter['subscribeToPress'] {
       return;
     }
     lastPressKey = pressKey;
-    pendingUrl = subscribers.size === 0 ? url : null;
-    subscribers.forEach(subscriber => subscriber(url));
+    relay.publish(url);
   }
 
   async function handleEvent({ type, detail }: Event) {
@@ -43,15 +42,5 @@ export function listenForPresses(): NotificationsAdapter['subscribeToPress'] {
       .then(initial => reportPress(initial?.notification));
   }
 
-  return onPress => {
-    subscribers.add(onPress);
-    const url = pendingUrl;
-    pendingUrl = null;
-    if (url !== null) {
-      onPress(url);
-    }
-    return () => {
-      subscribers.delete(onPress);
-    };
-  };
+  return relay.subscribe;
 }
