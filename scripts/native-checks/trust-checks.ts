@@ -6,6 +6,7 @@ import {
   NATIVE_PACKAGE,
   PACKAGE_IOS,
   PACKAGE_KOTLIN,
+  readPlist,
   readText,
   type Checks,
 } from './project-files';
@@ -47,6 +48,23 @@ export const trustChecks: Checks = {
     assertInstalledBefore(
       'ios/Lanward/AppDelegate.swift',
       'ReactNativeHost.shared',
+    );
+  },
+
+  'App Transport Security admits a self-signed desktop at any address': () => {
+    // iOS ignores NSAllowsArbitraryLoads beside a key such as NSAllowsLocalNetworking.
+    assert.deepEqual(
+      readPlist('ios/Lanward/Info.plist').NSAppTransportSecurity,
+      { NSAllowsArbitraryLoads: true },
+      'NSAppTransportSecurity must hold only NSAllowsArbitraryLoads',
+    );
+  },
+
+  'iOS permits cleartext only in debug builds': () => {
+    assert.match(
+      readText(`${PACKAGE_IOS}/LanwardTLSRequest.m`),
+      /LanwardIsCleartextPermitted\(.*\)\n{\n#if DEBUG\n[^#]*#else\n {2}return NO;\n#endif/,
+      'LanwardIsCleartextPermitted must return NO in a release build',
     );
   },
 

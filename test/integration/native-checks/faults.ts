@@ -38,6 +38,8 @@ export const WIRING_FAULTS: Fault[] = [
   ['lacks - (BOOL)evaluateServerTrust:', `${PACKAGE}/ios/LanwardSocketPolicy.m`, 'forDomain:', 'forHost:'],
   ['MainApplication.kt must call', `${KOTLIN}/MainApplication.kt`, 'LanwardNetworking.install()', '// LanwardNetworking.install()'],
   ['AppDelegate.swift must call', `${APP}/AppDelegate.swift`, 'LanwardNetworking.install()', ''],
+  ['must hold only NSAllowsArbitraryLoads', `${APP}/Info.plist`, 'NSAllowsArbitraryLoads', 'NSAllowsLocalNetworking'],
+  ['must return NO in a release build', `${PACKAGE}/ios/LanwardTLSRequest.m`, '#if DEBUG', '#if 1'],
   ['lacks @"PinsDidChange"', `${PACKAGE}/ios/LanwardPinSet.m`, '@"SslPublicKeyPinning', '@"'],
   ['lacks @"PIN_MISMATCH sha256/"', `${PACKAGE}/ios/LanwardPinSet.m`, 'PIN_MISMATCH', 'BAD_PIN'],
   ['consumer-rules.pro lacks class', `${PACKAGE}/android/consumer-rules.pro`, 'LeafKeyTrust', 'LeafTrust'],
