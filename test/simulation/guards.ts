@@ -68,6 +68,13 @@ export const GUARDS: readonly Guard[] = [
     replacement: 'true',
   },
   {
+    name: 'failed-notification',
+    invariant: 'alerts',
+    file: 'src/redux/thunks/alert-thunks.ts',
+    code: 'phone.notifications.show(notification)',
+    replacement: 'phone.notifications.show(notification).catch(() => {})',
+  },
+  {
     name: 'unreadable-slice',
     invariant: 'durability',
     file: 'src/redux/store/persistence.ts',

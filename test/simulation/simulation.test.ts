@@ -62,7 +62,6 @@ test.each(GUARDS)(
 
     const results = await runSimulation({
       scheduleCount: 1000,
-      workerCount: 1,
       removedGuard: guard,
       shouldStop: isCaught,
     });
