@@ -5,6 +5,7 @@ import { name as appName } from '../app.json';
 import { createRuntime } from '../src/redux';
 import { createBrowserPhone } from './browser-phone/browser-phone';
 import { NotificationBanner } from './browser-phone/NotificationBanner';
+import { forwardTerminalKeys } from './browser-phone/terminal-keys';
 import { createLocalPushChannel } from './local-push-channel';
 import { createPreviewApp } from './preview-app';
 import { createPreviewClient } from './preview-client';
@@ -20,6 +21,7 @@ async function launchApp() {
   const pushChannel = createLocalPushChannel(browserPhone.phone);
   const runtime = createRuntime({ phone: browserPhone.phone, pushChannel });
   pushChannel.connectStore(runtime.store);
+  forwardTerminalKeys(runtime.services.i18n);
   const previewApp = createPreviewApp(browserPhone, runtime);
 
   AppRegistry.registerComponent(appName, () => App);

@@ -11,5 +11,9 @@ export function getTerminalColors({ colors, status }: Theme): TerminalColors {
     green: status.ok.text,
     yellow: status.warning.text,
     blue: status.info.text,
+    brightRed: status.down.text,
+    brightGreen: status.ok.text,
+    brightYellow: status.warning.text,
+    brightBlue: status.info.text,
   };
 }

@@ -58,6 +58,7 @@ export * from './shell/jump-hosts';
 export * from './shell/node-shell-host';
 export * from './shell/shell-host-form';
 export * from './shell/ssh-destination';
+export * from './shell/straight-quotes';
 export * from './shell/typing-buffer';
 export * from './text-folding';
 export * from './text-truncation';

@@ -1,10 +1,5 @@
 import { useImperativeHandle, useRef, useState, type Ref } from 'react';
-import {
-  Keyboard,
-  StyleSheet,
-  TextInput,
-  type TextInputKeyPressEvent,
-} from 'react-native';
+import { Keyboard, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../themes';
 import type { TerminalKey } from '../../types';
 import { TypingBuffer } from '../../utils';
@@ -23,21 +18,6 @@ interface TerminalInputProps {
   /** Receives text with line breaks, such as a paste from the keyboard's own clipboard. */
   onMultilineText: (text: string) => void;
 }
-
-/** Keys of a hardware keyboard that change no text, where the platform reports them. */
-const HARDWARE_KEYS = new Map<string, TerminalKey>([
-  ['Escape', 'escape'],
-  ['Tab', 'tab'],
-  ['ArrowUp', 'up'],
-  ['ArrowDown', 'down'],
-  ['ArrowLeft', 'left'],
-  ['ArrowRight', 'right'],
-  ['Home', 'home'],
-  ['End', 'end'],
-  ['PageUp', 'pageUp'],
-  ['PageDown', 'pageDown'],
-  ['Delete', 'delete'],
-]);
 
 /** An invisible native field that holds the keyboard, and reports its edits as keystrokes. */
 export function TerminalInput({
@@ -82,16 +62,6 @@ export function TerminalInput({
     }
   }
 
-  function handleKeyPress(event: TextInputKeyPressEvent) {
-    const key = HARDWARE_KEYS.get(event.nativeEvent.key);
-    // Where the event cannot be cancelled, Tab also arrives as text.
-    if (key && event.cancelable) {
-      event.preventDefault();
-      onKey(key);
-      resetText();
-    }
-  }
-
   return (
     <TextInput
       ref={inputRef}
@@ -99,7 +69,6 @@ export function TerminalInput({
       value={text}
       selection={{ start: text.length, end: text.length }}
       onChangeText={handleChangeText}
-      onKeyPress={handleKeyPress}
       onBlur={resetText}
       autoFocus
       // Return then arrives as text, in order with the other keys, from every keyboard.

@@ -5,7 +5,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radii } from '../../themes';
+import { createThemedStyles, radii, sizes } from '../../themes';
 import type { TerminalKey, TerminalModifiers } from '../../types';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../graphics/Icon';
@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   bar: { backgroundColor: colors.tabBar, flexGrow: 0, flexShrink: 0 },
   content: { flexGrow: 1 },
   row: { flexDirection: 'row', flexGrow: 1 },
-  target: { flexGrow: 1, padding: 2 },
+  target: { flexGrow: 1, padding: 2, width: sizes.touchTarget },
   cap: {
     alignItems: 'center',
     backgroundColor: colors.card,

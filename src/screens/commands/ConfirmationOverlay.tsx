@@ -4,7 +4,7 @@ import Power from 'lucide-react-native/icons/power';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, TextField } from '../../components';
+import { Dialog } from '../../components';
 import { useHasElapsed, useStoreDispatch, useStoreSelector } from '../../hooks';
 import {
   confirmationClosed,
@@ -23,6 +23,7 @@ import {
   getPowerScope,
   matchesRequiredName,
 } from '../../utils';
+import { TypedNameField } from '../forms/TypedNameField';
 import { joinDetails } from '../fleet/join-details';
 import {
   describeCommand,
@@ -102,9 +103,8 @@ function ConfirmationDialog({ request }: { request: CommandRequest }) {
         <UnknownOutcomeWarning recordId={request.unknownRecordId} />
       )}
       {requiredName !== undefined && (
-        <TextField
-          label={t('commands.typeName', { name: requiredName })}
-          labelEmphasis={requiredName}
+        <TypedNameField
+          requiredName={requiredName}
           value={typedName}
           onChangeText={setTypedName}
         />

@@ -8,7 +8,7 @@ import { shellHostKeyTrusted } from '../../redux';
 import type { ShellFailure, ShellHostKey } from '../../types';
 import { matchesRequiredName } from '../../utils';
 import { FingerprintCommand, HostKeyFingerprint } from './HostKeyFingerprint';
-import { TypedNameField } from './TypedNameField';
+import { TypedNameField } from '../forms/TypedNameField';
 
 interface ReplaceKeyDialogProps {
   name: string;

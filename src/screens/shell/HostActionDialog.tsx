@@ -7,7 +7,7 @@ import { useStoreSelector } from '../../hooks';
 import { selectCanRebootOverShell } from '../../redux';
 import type { HostAction, SavedShellHost } from '../../types';
 import { formatSshDestination, matchesRequiredName } from '../../utils';
-import { TypedNameField } from './TypedNameField';
+import { TypedNameField } from '../forms/TypedNameField';
 
 interface HostActionDialogProps {
   host: SavedShellHost;

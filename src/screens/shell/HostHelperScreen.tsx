@@ -72,7 +72,9 @@ function HelperBody({
           {t('helper.checkedAt', { time: formatTime(checkedAtMs, nowMs) })}
         </Caption>
         <StaleContent
-          isStale={!helper || nowMs - checkedAtMs > MAX_HELPER_REPORT_AGE_MS}
+          isStale={
+            !helper || Math.abs(nowMs - checkedAtMs) > MAX_HELPER_REPORT_AGE_MS
+          }
         >
           <HostReportCards
             report={report}

@@ -29,11 +29,22 @@ export function ShellHostCard({ host }: { host: SavedShellHost }) {
   const name = host.label;
   return (
     <SummaryCard>
-      <Row align="flex-start">
-        <Column fill gap="xs">
-          <Text variant="row" role="heading" numberOfLines={2}>
-            {name}
-          </Text>
+      <Column gap="none">
+        <Row>
+          <Column fill>
+            <Text variant="title" role="heading" numberOfLines={2}>
+              {name}
+            </Text>
+          </Column>
+          <IconButton
+            label={t('shell.editNamed', { name })}
+            icon={Pencil}
+            size="medium"
+            tone="secondary"
+            onPress={() => navigation.navigate('ShellHostForm', params)}
+          />
+        </Row>
+        <Column gap="xs">
           <Caption font="mono">{formatSshDestination(host)}</Caption>
           <Caption>
             {joinDetails(
@@ -44,14 +55,7 @@ export function ShellHostCard({ host }: { host: SavedShellHost }) {
             )}
           </Caption>
         </Column>
-        <IconButton
-          label={t('shell.editNamed', { name })}
-          icon={Pencil}
-          size="medium"
-          tone="secondary"
-          onPress={() => navigation.navigate('ShellHostForm', params)}
-        />
-      </Row>
+      </Column>
       <ButtonRow>
         <Button
           compact

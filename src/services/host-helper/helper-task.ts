@@ -15,7 +15,7 @@ import {
   type HelperTask,
 } from './helper-script';
 
-export interface TaskOutput {
+interface TaskOutput {
   isMacOs: boolean;
   text: string;
   stderr: string;

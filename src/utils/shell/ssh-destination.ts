@@ -8,6 +8,7 @@ import {
   type HostAndPort,
   type HostInputError,
 } from '../host-input';
+import { straightenQuotes } from './straight-quotes';
 
 interface SshDestination extends HostAndPort {
   username: string | null;
@@ -32,10 +33,7 @@ const USER_AND_HOST = /^(?:ssh:\/\/)?(?:(.*)@)?([^@]*)$/i;
 
 /** Splits on unquoted spaces, after undoing the typography of mail and word processors. */
 function splitCommandWords(text: string): string[] {
-  const plainText = text
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[–—−]/g, '-');
+  const plainText = straightenQuotes(text).replace(/[–—−]/g, '-');
   return (plainText.match(COMMAND_WORD) ?? []).map(word =>
     word.replace(/["']/g, ''),
   );

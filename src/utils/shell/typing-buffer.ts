@@ -1,3 +1,5 @@
+import { straightenQuotes } from './straight-quotes';
+
 /**
  * The field starts with padding, because many keyboards report no Backspace in an empty field.
  * It is made of short words, because a held Backspace on iOS goes on to delete whole words.
@@ -11,10 +13,12 @@ interface TypingEdit {
   insertedText: string;
 }
 
-/** Undoes iOS's smart punctuation, which React Native cannot switch off. */
+/** Undoes iOS's smart punctuation, which React Native cannot switch off, and its dictation placeholder. */
 function listTypedCharacters(text: string): string[] {
   return Array.from(
-    text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/—/g, '--'),
+    straightenQuotes(text)
+      .replace(/—/g, '--')
+      .replace(/\ufffc/g, ''),
   );
 }
 

@@ -5,6 +5,7 @@ import {
   expectConnected,
   getButton,
   getField,
+  getOutputRow,
   getVisibleText,
   NAS_MESH_ADDRESS,
   openShellHosts,
@@ -12,6 +13,7 @@ import {
   saveHost,
   startConnecting,
   trustHostKey,
+  typeLine,
 } from './shell-steps';
 
 let app;
@@ -148,17 +150,28 @@ test('closes the session when the licence lapses, and keeps the host', async ({
   expect((await app.getSlice('shellHosts')).hosts).toHaveLength(1);
 });
 
-test('shows the lock first after 6 minutes away from a terminal', async ({
-  page,
-}) => {
-  await app.dispatch('userAuthenticated');
-  await app.dispatch('settingsChanged', { appLock: true });
-  await openTerminal(page);
-  await app.phone.biometrics.setDefaultResult('cancelled');
+test.describe('with App Lock on', () => {
+  test.beforeEach(async ({ page }) => {
+    await app.dispatch('userAuthenticated');
+    await app.dispatch('settingsChanged', { appLock: true });
+    await openTerminal(page);
+    await app.phone.biometrics.setDefaultResult('cancelled');
+  });
 
-  await app.phone.lifecycle.suspendFor(6 * MINUTE_MS);
+  test('keeps the session through a minute away', async ({ page }) => {
+    await app.phone.lifecycle.suspendFor(MINUTE_MS);
 
-  await expect(page.getByText('Lanward is locked')).toBeVisible();
-  await expect(page.getByTitle('Terminal output')).toHaveCount(0);
-  await expect.poll(app.ssh.getConnectionCount).toBe(0);
+    await getButton(page, 'Show keyboard').click();
+    await typeLine(page, 'pwd');
+
+    await expect(getOutputRow(page, '/home/admin')).toBeVisible();
+  });
+
+  test('shows the lock first after 6 minutes away', async ({ page }) => {
+    await app.phone.lifecycle.suspendFor(6 * MINUTE_MS);
+
+    await expect(page.getByText('Lanward is locked')).toBeVisible();
+    await expect(page.getByTitle('Terminal output')).toHaveCount(0);
+    await expect.poll(app.ssh.getConnectionCount).toBe(0);
+  });
 });

@@ -12,6 +12,7 @@ test.each([
     ['up', 'up time', 'uptime'],
     'up time⌫⌫⌫⌫⌫time',
   ],
+  ['dictation with its placeholder', ['\ufffc', 'ls'], 'ls'],
   ['a composed accent', ['an', 'añ'], 'an⌫ñ'],
   ['smart quotes', ['“a’'], '"a\''],
   ['a smart dash', ['-', '—'], '--'],
