@@ -1,5 +1,6 @@
 import { renderComponent } from './support/render-component';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
 import { Image } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TEST_ID } from 'react-native-gifted-chat';
@@ -39,7 +40,8 @@ async function renderWithStore(element) {
       </Provider>
     </GestureHandlerRootView>,
   );
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  // gesture-handler attaches to a scroll view in an immediate that fake timers do not replace.
+  await act(() => waitForImmediate());
 }
 
 async function renderAnswer(markdown) {

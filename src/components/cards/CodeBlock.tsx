@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
 import { createThemedStyles, radii, spacing } from '../../themes';
 import { CopyButton } from '../buttons/CopyButton';
 import { Text } from '../texts/Text';
@@ -7,18 +8,27 @@ interface CodeBlockProps {
   code: string;
   /** Adds a Copy button. */
   onCopy?: (code: string) => void;
+  /** Scrolls long lines horizontally instead of wrapping them. */
+  scrollable?: boolean;
 }
 
-/** Wraps long lines, so that no part of a command is out of view when it is approved. */
-export function CodeBlock({ code, onCopy }: CodeBlockProps) {
+/** Wraps long lines by default, so that no part of a command is out of view when it is approved. */
+export function CodeBlock({ code, onCopy, scrollable }: CodeBlockProps) {
   const styles = useStyles();
+  const text = (
+    <Text variant="caption" font="mono" selectable>
+      {code}
+    </Text>
+  );
   return (
     <View style={styles.block}>
-      <View style={styles.code}>
-        <Text variant="caption" font="mono" selectable>
-          {code}
-        </Text>
-      </View>
+      {scrollable ? (
+        <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.code}>
+          {text}
+        </ScrollView>
+      ) : (
+        <View style={[styles.code, styles.fill]}>{text}</View>
+      )}
       {onCopy && <CopyButton text={code} onCopy={onCopy} />}
     </View>
   );
@@ -31,5 +41,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     flexDirection: 'row',
   },
-  code: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 13 },
+  fill: { flex: 1 },
+  code: { paddingHorizontal: spacing.lg, paddingVertical: 13 },
 }));

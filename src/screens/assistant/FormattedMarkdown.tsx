@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Markdown from 'react-native-markdown-display';
 import { Caption, Column, Text } from '../../components';
+import { useCopyText } from '../../hooks';
 import { LinkDialog } from './LinkDialog';
 import { createMarkdownParser, findExceededLimit } from './markdown-parser';
 import { createMarkdownRules } from './markdown-rules';
@@ -22,6 +23,7 @@ export default function FormattedMarkdown({
 }: MarkdownProps) {
   const { t } = useTranslation();
   const styles = useMarkdownStyles();
+  const copyText = useCopyText();
   const [pressedUrl, setPressedUrl] = useState<string | null>(null);
   const exceededLimit = useMemo(
     () => findExceededLimit(parser, markdown),
@@ -32,9 +34,10 @@ export default function FormattedMarkdown({
       createMarkdownRules({
         wrapCode,
         imageLabel: t('assistant.markdown.image'),
+        onCopyCode: copyText,
         onLinkPress: setPressedUrl,
       }),
-    [t, wrapCode],
+    [copyText, t, wrapCode],
   );
 
   if (exceededLimit) {

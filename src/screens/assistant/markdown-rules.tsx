@@ -5,14 +5,14 @@ import {
   type RenderFunction,
   type RenderRules,
 } from 'react-native-markdown-display';
-import { Column, Row, Text } from '../../components';
-import { MarkdownCode } from './MarkdownCode';
+import { CodeBlock, Column, Row, Text } from '../../components';
 import { MarkdownTable, TableCell, TableRow } from './MarkdownTable';
 
 interface RuleOptions {
   wrapCode: boolean;
   /** Shown in place of an image. */
   imageLabel: string;
+  onCopyCode: (code: string) => void;
   onLinkPress: (url: string) => void;
 }
 
@@ -43,13 +43,15 @@ const renderCell: RenderFunction = (node, children) => (
 export function createMarkdownRules({
   wrapCode,
   imageLabel,
+  onCopyCode,
   onLinkPress,
 }: RuleOptions): RenderRules {
   const renderCode: RenderFunction = node => (
-    <MarkdownCode
+    <CodeBlock
       key={node.key}
       code={node.content.replace(/\n$/, '')}
-      wrap={wrapCode}
+      scrollable={!wrapCode}
+      onCopy={onCopyCode}
     />
   );
   const renderLink: RenderFunction = (node, children) => (
