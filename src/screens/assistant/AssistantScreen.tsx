@@ -5,8 +5,8 @@ import { DetailHeader, Placeholder, ScrollBody } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectAiProvider, selectHasPermission, selectHost } from '../../redux';
 import type { ScreenProps } from '../../types';
+import { joinDetails } from '../../utils';
 import { DesktopFrame } from '../desktop/DesktopFrame';
-import { joinDetails } from '../fleet/join-details';
 import { DiscardDraftDialog } from '../forms/DiscardDraftDialog';
 import { useQuestionForm, type QuestionForm } from './useQuestionForm';
 

@@ -21,10 +21,10 @@ import type { Command } from '../../types';
 import {
   getCommandPlaceName,
   getPowerScope,
+  joinDetails,
   matchesRequiredName,
 } from '../../utils';
 import { TypedNameField } from '../forms/TypedNameField';
-import { joinDetails } from '../fleet/join-details';
 import {
   describeCommand,
   describeFailure,

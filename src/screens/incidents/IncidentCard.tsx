@@ -11,9 +11,8 @@ import { useStoreSelector } from '../../hooks';
 import { useFormatter } from '../../i18n';
 import { selectHasPermission, selectTodayStartMs } from '../../redux';
 import type { Incident } from '../../types';
-import { findSearchRanges, type SearchQuery } from '../../utils';
+import { findSearchRanges, joinDetails, type SearchQuery } from '../../utils';
 import { CommandButton } from '../commands/CommandButton';
-import { joinDetails } from '../fleet/join-details';
 import {
   describeAcknowledgement,
   getIncidentBadge,

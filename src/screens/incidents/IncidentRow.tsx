@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StatusRow } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectRow } from '../../redux';
-import { joinDetails } from '../fleet/join-details';
+import { joinDetails } from '../../utils';
 import { getIncidentBadge, getIncidentTone } from './incident-appearance';
 import { useOpenIncident } from './useOpenIncident';
 import { useTimeLabel } from './useTimeLabel';

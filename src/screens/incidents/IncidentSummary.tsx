@@ -4,8 +4,7 @@ import { Column, RecordLinkRow, SummaryCard, Text } from '../../components';
 import { useStoreSelector } from '../../hooks';
 import { selectAreChecksExpired, selectFirstAlert } from '../../redux';
 import type { Incident } from '../../types';
-import { getNodeStatus } from '../../utils';
-import { joinDetails } from '../fleet/join-details';
+import { getNodeStatus, joinDetails } from '../../utils';
 import { AcknowledgementLine } from './AcknowledgementLine';
 import {
   describeAcknowledgement,

@@ -16,8 +16,7 @@ import {
   TimelineRow,
 } from '../../components';
 import type { Failure, Incident, TimelineEntry } from '../../types';
-import { buildTimeline } from '../../utils';
-import { joinDetails } from '../fleet/join-details';
+import { buildTimeline, joinDetails } from '../../utils';
 import { useTimeLabel } from './useTimeLabel';
 
 interface IncidentTimelineProps {

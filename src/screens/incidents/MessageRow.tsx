@@ -18,8 +18,7 @@ import { useFormatter } from '../../i18n';
 import { selectRow, selectTodayStartMs } from '../../redux';
 import type { StatusTone } from '../../themes';
 import type { AlertMessage, Incident, IsoTime } from '../../types';
-import { findSearchRanges, type SearchQuery } from '../../utils';
-import { joinDetails } from '../fleet/join-details';
+import { findSearchRanges, joinDetails, type SearchQuery } from '../../utils';
 import { SEVERITY_TONES } from './incident-appearance';
 import { useOpenIncident } from './useOpenIncident';
 

@@ -18,8 +18,12 @@ import {
   selectRows,
   selectTodayStartMs,
 } from '../../redux';
-import { summarizeOutage, type Outage, type OutageCause } from '../../utils';
-import { joinDetails } from '../fleet/join-details';
+import {
+  joinDetails,
+  summarizeOutage,
+  type Outage,
+  type OutageCause,
+} from '../../utils';
 import { AcknowledgementLine } from './AcknowledgementLine';
 import {
   describeOutageAcknowledgement,

@@ -8,8 +8,8 @@ import {
   selectNowMs,
 } from '../../redux';
 import type { TrackedApproval } from '../../utils';
+import { joinDetails } from '../../utils';
 import { CommandButton } from '../commands/CommandButton';
-import { joinDetails } from '../fleet/join-details';
 import { useNodeAndPlace } from '../incidents/useNodeAndPlace';
 import { ItemHeading } from './ItemHeading';
 

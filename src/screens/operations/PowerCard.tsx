@@ -8,10 +8,10 @@ import {
   getPowerActions,
   getPowerTargetPlaceId,
   isOnBattery,
+  joinDetails,
 } from '../../utils';
 import { describeCommand } from '../commands/command-wording';
 import { CommandButton } from '../commands/CommandButton';
-import { joinDetails } from '../fleet/join-details';
 import { ItemHeading } from './ItemHeading';
 import { OutletRecoveries } from './OutletRecoveries';
 import { UpsReadings } from './UpsReadings';

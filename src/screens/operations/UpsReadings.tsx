@@ -6,8 +6,7 @@ import { useStoreSelector } from '../../hooks';
 import { useFormatter } from '../../i18n';
 import { selectNowMs } from '../../redux';
 import type { PowerTarget } from '../../types';
-import { estimateRuntimeMs, isOnBattery } from '../../utils';
-import { joinDetails } from '../fleet/join-details';
+import { estimateRuntimeMs, isOnBattery, joinDetails } from '../../utils';
 import { useTimeLabel } from '../incidents/useTimeLabel';
 
 // A common threshold at which a UPS tells its hosts to shut down.

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Caption, Column, Icon, Row, StatusCard, Text } from '../../components';
 import { useFormatter } from '../../i18n';
 import type { AttentionItem } from '../../types';
-import { joinDetails } from '../fleet/join-details';
+import { joinDetails } from '../../utils';
 import { useNodeAndPlace } from '../incidents/useNodeAndPlace';
 import { ItemHeading } from './ItemHeading';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Caption, CodeBlock, Column } from '../../components';
 import type { ShellHostKey } from '../../types';
-import { joinDetails } from '../fleet/join-details';
+import { joinDetails } from '../../utils';
 
 /** `ed25519`, `ecdsa` or `rsa`, as in the names of OpenSSH's key files. */
 function getKeyFamily({ type }: ShellHostKey): string {

@@ -12,7 +12,7 @@ import {
 import { USAGE_THRESHOLDS } from '../../constants';
 import { useFormatter } from '../../i18n';
 import type { ByteUsage, HostReport } from '../../types';
-import { joinDetails } from '../fleet/join-details';
+import { joinDetails } from '../../utils';
 import { HelperCard } from './HelperCard';
 
 /** A storage pool can have hundreds of file systems; the fullest come first. */

@@ -16,8 +16,7 @@ import {
 import { useStoreSelector } from '../../hooks';
 import { selectShellHost } from '../../redux';
 import type { SavedShellHost } from '../../types';
-import { formatSshDestination } from '../../utils';
-import { joinDetails } from '../fleet/join-details';
+import { formatSshDestination, joinDetails } from '../../utils';
 
 export function ShellHostCard({ host }: { host: SavedShellHost }) {
   const { t } = useTranslation();

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStoreSelector, type ShellSession } from '../../hooks';
 import { selectShellHosts } from '../../redux';
 import type { SavedShellHost } from '../../types';
-import { listJumpHosts } from '../../utils';
-import { joinDetails } from '../fleet/join-details';
+import { joinDetails, listJumpHosts } from '../../utils';
 
 /** "Mesh · 100.84.10.21", "Direct · through gateway", or the state without a connection. */
 export function useRouteLabel(
