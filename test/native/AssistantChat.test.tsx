@@ -1,6 +1,5 @@
 import { renderComponent } from './support/render-component';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { setImmediate as waitForImmediate } from 'node:timers/promises';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { TEST_ID } from 'react-native-gifted-chat';
@@ -30,7 +29,7 @@ function Chat() {
   );
 }
 
-async function renderWithStore(element) {
+function renderWithStore(element) {
   renderComponent(
     <GestureHandlerRootView>
       <Provider store={runtime.store}>
@@ -40,21 +39,19 @@ async function renderWithStore(element) {
       </Provider>
     </GestureHandlerRootView>,
   );
-  // gesture-handler attaches to a scroll view in an immediate that fake timers do not replace.
-  await act(() => waitForImmediate());
 }
 
-async function renderAnswer(markdown) {
-  await renderWithStore(<FormattedMarkdown markdown={markdown} />);
+function renderAnswer(markdown) {
+  renderWithStore(<FormattedMarkdown markdown={markdown} />);
 }
 
-async function renderChat(question) {
+function renderChat(question) {
   const aiMessages = [{ id: 'question', role: 'user', markdown: question }];
   const envelope = { epoch: 'first', revision: 1, removed: {}, aiMessages };
   runtime.store.dispatch(
     envelopeReceived({ hostId, envelope, source: 'read' }),
   );
-  await renderWithStore(<Chat />);
+  renderWithStore(<Chat />);
   // The chat renders its messages only after its first layout.
   fireEvent(screen.getByTestId(TEST_ID.WRAPPER), 'layout', {
     nativeEvent: { layout: { height: 600 } },
@@ -79,35 +76,35 @@ test.each([
   '3. first\n   - end',
   '> first\n\n---\n\n    end',
   '|a|b|\n|-|-|\n||end|',
-])('%j renders all of its text inside Text components', async markdown => {
-  await renderAnswer(markdown);
+])('%j renders all of its text inside Text components', markdown => {
+  renderAnswer(markdown);
 
   expect(screen.getByText(/end/)).toBeOnTheScreen();
   expect(listStringsOutsideText(screen.toJSON())).toEqual([]);
 });
 
-test('an image mounts no Image component', async () => {
-  await renderAnswer('![chart](https://example.com/a.png)');
+test('an image mounts no Image component', () => {
+  renderAnswer('![chart](https://example.com/a.png)');
 
   expect(screen.getByText('[Image not loaded: chart]')).toBeOnTheScreen();
   expect(screen.UNSAFE_queryByType(Image)).toBeNull();
 });
 
-test('an ordered list inside a bullet list keeps its numbers', async () => {
-  await renderAnswer('- first\n\n  3. second');
+test('an ordered list inside a bullet list keeps its numbers', () => {
+  renderAnswer('- first\n\n  3. second');
 
   expect(screen.getByText('3.')).toBeOnTheScreen();
 });
 
-test('the composer is inside the view that avoids the keyboard', async () => {
-  await renderChat('What is down?');
+test('the composer is inside the view that avoids the keyboard', () => {
+  renderChat('What is down?');
 
   const avoidingView = screen.UNSAFE_getByProps({ behavior: 'padding' });
   expect(within(avoidingView).getByLabelText('Question')).toBeOnTheScreen();
 });
 
-test('a question is shown as typed, not as Markdown', async () => {
-  await renderChat('Why did *.log grow to **9 GB**?');
+test('a question is shown as typed, not as Markdown', () => {
+  renderChat('Why did *.log grow to **9 GB**?');
 
   expect(screen.getByText('Why did *.log grow to **9 GB**?')).toBeOnTheScreen();
 });
