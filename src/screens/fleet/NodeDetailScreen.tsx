@@ -6,6 +6,7 @@ import {
   readNodeChecks,
   selectIncidentsOfNode,
   selectNodes,
+  selectRecovery,
   selectRow,
 } from '../../redux';
 import type { FleetNode, ScreenProps } from '../../types';
@@ -52,8 +53,14 @@ function NodeDetail({ hostId, node }: { hostId: string; node: FleetNode }) {
     incident => incident.openedAt,
   );
 
+  const recoveryCommandId = useStoreSelector(
+    state => selectRecovery(state, hostId, node.id)?.commandId,
+  );
+
   return (
+    // The key returns the list to its top, where a new recovery's card appears.
     <DetailList
+      key={recoveryCommandId}
       hostId={hostId}
       header={
         <>
