@@ -19,7 +19,7 @@ function assertInstalledBefore(path: string, startCall: string) {
   const [precedingText = ''] = readText(path).split(startCall);
   assertFileContains(path, startCall);
   assert(
-    /^ *LanwardNetworking\.install\(\)$/m.test(precedingText),
+    /^ *LanwardNetworking\.install\((this)?\)$/m.test(precedingText),
     `${path} must call LanwardNetworking.install() before ${startCall}`,
   );
 }

@@ -36,7 +36,7 @@ export const WIRING_FAULTS: Fault[] = [
   ['lacks RCT_EXPORT_MODULE(LanwardRequestHandler)', `${PACKAGE}/ios/LanwardRequestHandler.mm`, 'MODULE(Lanward', 'MODULE('],
   ['6.4.7.patch is not applied', 'patches/react-native-tcp-socket+6.4.7.patch', '= 32', '= 33'],
   ['lacks - (BOOL)evaluateServerTrust:', `${PACKAGE}/ios/LanwardSocketPolicy.m`, 'forDomain:', 'forHost:'],
-  ['MainApplication.kt must call', `${KOTLIN}/MainApplication.kt`, 'LanwardNetworking.install()', '// LanwardNetworking.install()'],
+  ['MainApplication.kt must call', `${KOTLIN}/MainApplication.kt`, 'LanwardNetworking.install(this)', '// LanwardNetworking.install(this)'],
   ['AppDelegate.swift must call', `${APP}/AppDelegate.swift`, 'LanwardNetworking.install()', ''],
   ['must hold only NSAllowsArbitraryLoads', `${APP}/Info.plist`, 'NSAllowsArbitraryLoads', 'NSAllowsLocalNetworking'],
   ['must return NO in a release build', `${PACKAGE}/ios/LanwardTLSRequest.m`, '#if DEBUG', '#if 1'],
