@@ -17,6 +17,7 @@ interface TouchableProps extends Pick<
   | 'aria-expanded'
   | 'aria-selected'
   | 'onLongPress'
+  | 'onPressOut'
 > {
   label: string;
   onPress: () => void;

@@ -10,6 +10,7 @@ import type { TerminalKey, TerminalModifiers } from '../../types';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../graphics/Icon';
 import { Text } from '../texts/Text';
+import { useKeyRepeat } from './useKeyRepeat';
 
 export type KeyRowKey = { face: string | LucideIcon } & (
   | {
@@ -48,6 +49,15 @@ const KEY_ROWS: KeyRowKey[][] = [
   ],
 ];
 
+const REPEATING_KEY_NAMES: readonly KeyRowKey['name'][] = [
+  'up',
+  'down',
+  'left',
+  'right',
+  'pageUp',
+  'pageDown',
+];
+
 function KeyCap({
   rowKey,
   modifiers,
@@ -58,12 +68,15 @@ function KeyCap({
   const isModifier = rowKey.kind === 'modifier';
   const isOn = isModifier ? Boolean(modifiers[rowKey.name]) : undefined;
   const isSymbol = rowKey.kind === 'text';
+  const pressKey = () => onPress(rowKey);
+  const repeatProps = useKeyRepeat(pressKey);
   return (
     <Touchable
       label={t(`terminal.key.${rowKey.name}`)}
       role={isModifier ? 'switch' : 'button'}
       aria-checked={isOn}
-      onPress={() => onPress(rowKey)}
+      onPress={pressKey}
+      {...(REPEATING_KEY_NAMES.includes(rowKey.name) && repeatProps)}
       style={styles.target}
     >
       <View style={[styles.cap, isOn && styles.capOn]}>
