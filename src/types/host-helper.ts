@@ -38,7 +38,7 @@ export interface HostWorkload {
 
 export interface HostSections {
   overview: HostOverview;
-  /** Only the failed ones. */
+  /** Only those that failed or wait for an automatic restart. */
   services: HostWorkload[];
   containers: HostWorkload[];
   /** `isPartial`: some file systems could not be read. */

@@ -83,9 +83,10 @@ read_processes() {
 }
 
 # In a chroot, systemctl only warns and exits with 0, which must not read as an empty list.
+# A service that crashes and is restarted slowly enough never reaches the failed state.
 read_services() {
   require_tool systemctl
-  systemctl list-units --state=failed --plain --full --no-legend --no-pager 2>&1
+  systemctl list-units --state=failed,auto-restart --plain --full --no-legend --no-pager 2>&1
 }
 
 read_service_log() { run_privileged journalctl --no-pager --lines=${HELPER_LOG_LINE_COUNT} --unit="$1"; }

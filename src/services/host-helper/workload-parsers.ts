@@ -1,7 +1,8 @@
 import type { HostWorkload } from '../../types';
 
-/** Unit, load state, `failed`, sub-state and description. Some versions keep the leading bullet. */
-const SYSTEMD_ROW = /^(?:[*●] )? *([\w:.@\\-]+) +\S+ +failed +\S+(?: +(.*))?$/;
+/** Unit, load state, active state, sub-state and description. Some versions keep the leading bullet. */
+const SYSTEMD_ROW =
+  /^(?:[*●] )? *([\w:.@\\-]+) +\S+ +(failed|activating) +\S+(?: +(.*))?$/;
 /** Process id (0 when not running), last exit status or a flag, and label. */
 const LAUNCHD_ROW = /^\s+(\d+|-) +(\S+)\s+(\S.*)$/;
 const CONTAINER_ROW = /^([a-zA-Z0-9][\w.-]*) (.+)$/;
@@ -29,14 +30,15 @@ function matchEveryLine(text: string, pattern: RegExp) {
   return matches.every(match => match !== null) ? matches : null;
 }
 
-function createFailedService(name: string, detail: string): HostWorkload {
-  return { kind: 'service', name, state: 'failed', detail };
-}
-
 function parseSystemdUnits(text: string): HostWorkload[] | null {
   return (
-    matchEveryLine(text, SYSTEMD_ROW)?.map(([, name = '', description = '']) =>
-      createFailedService(name, description),
+    matchEveryLine(text, SYSTEMD_ROW)?.map(
+      ([, name = '', activeState, detail = '']) => ({
+        kind: 'service',
+        name,
+        state: activeState === 'failed' ? 'failed' : 'restarting',
+        detail,
+      }),
     ) ?? null
   );
 }
@@ -56,9 +58,12 @@ function parseLaunchdServices(text: string): HostWorkload[] | null {
       const hasFailed = !Number(pid) && /^-?[1-9]/.test(exitStatus);
       // Apple's on-demand jobs end with other statuses than 0 on a healthy Mac.
       if (hasFailed && !label.startsWith('com.apple.')) {
-        services.push(
-          createFailedService(`${domain}/${label}`, `exit ${exitStatus}`),
-        );
+        services.push({
+          kind: 'service',
+          name: `${domain}/${label}`,
+          state: 'failed',
+          detail: `exit ${exitStatus}`,
+        });
       }
     }
   }

@@ -90,6 +90,17 @@ describe('failed services', () => {
     ]);
   });
 
+  test('include one in a restart loop', async () => {
+    const printRow = printLines(
+      'api.service loaded activating auto-restart API',
+    );
+    const { value } = await readServices({
+      systemctl: `case "$2" in *auto-restart*) ${printRow}\n;; esac`,
+    });
+
+    expect(value).toMatchObject([{ name: 'api.service', state: 'restarting' }]);
+  });
+
   test('are none when systemctl succeeds without output', async () => {
     expect(await readServices({ systemctl: '' })).toEqual({ value: [] });
   });
