@@ -76,12 +76,14 @@ export function advanceRecovery(
     isAnswering && (wasDown || downAtMs !== null)
       ? samples.findIndex(({ ok, atMs }) => ok && atMs > lastDownMs)
       : -1;
+  const previousSample = samples[backIndex - 1];
 
   return {
     wasDown,
     downAtMs,
-    backAtMs: samples[backIndex]?.atMs ?? null,
-    isBackTimeExact: backIndex > 0,
+    // A node can be down while it answers its checks, which then cannot date its return.
+    backAtMs: previousSample?.ok ? nowMs : (samples[backIndex]?.atMs ?? null),
+    isBackTimeExact: previousSample?.ok === false,
     observedAtMs: nowMs,
   };
 }

@@ -65,6 +65,15 @@ test.each([
   });
 });
 
+test('checks that passed while the node was down do not date its return', () => {
+  const checks = [passAt(200), passAt(5), passAt(-25)];
+
+  expect(observeNode(SENT_WHILE_DOWN, 'ok', checks, 210)).toMatchObject({
+    backAtMs: getTimeMs(210),
+    isBackTimeExact: false,
+  });
+});
+
 test('stale data gives no verdict', () => {
   const recovery = observeNode(SENT, 'down', [failAt(30)], 400);
   expect(getRecoveryStage(recovery, null)).toBe('stale');
