@@ -6,7 +6,7 @@ export * from './useCopyText';
 export * from './useDesktopRead';
 export * from './useDevicePermission';
 export * from './useDiscoveryScan';
-export * from './useHasElapsed';
+export * from './useDoubleTapGuard';
 export * from './useHostHelper';
 export * from './useLocalNetworkAccess';
 export * from './useLocationAccess';

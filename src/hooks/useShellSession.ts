@@ -14,11 +14,7 @@ import type {
   ShellFailure,
   ShellHostKey,
 } from '../types';
-import { waitForDelay } from '../utils';
 import { useShellEngine } from './useShellEngine';
-
-/** Longer than a double tap, whose second half would otherwise trust the next hop's key unseen. */
-const NEXT_HOP_DELAY_MS = 500;
 
 export interface HostKeyPrompt {
   kind: 'hostKey';
@@ -69,9 +65,6 @@ export function useShellSession(shellHostId: string, mode: 'shell' | 'exec') {
       setState(({ failure }) => ({ failure }));
       if (isTrusted) {
         store.dispatch(shellHostKeyTrusted({ shellHostId: host.id, hostKey }));
-      }
-      if (isTrusted && host.id !== shellHostId) {
-        await waitForDelay(NEXT_HOP_DELAY_MS);
       }
       return isTrusted;
     }

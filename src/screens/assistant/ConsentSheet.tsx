@@ -1,12 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Sheet, Text } from '../../components';
-import { useStoreSelector } from '../../hooks';
+import { useDoubleTapGuard, useStoreSelector } from '../../hooks';
 import { selectHost } from '../../redux';
 import type { QuestionForm } from './useQuestionForm';
 
 interface ConsentSheetProps {
   hostId: string;
   questionForm: QuestionForm;
+}
+
+/** Mounts as the sheet opens, at the position of the Send button. */
+function AllowButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation();
+  const isGuardActive = useDoubleTapGuard();
+  return (
+    <Button
+      label={t('common.allow')}
+      disabled={isGuardActive}
+      onPress={onPress}
+    />
+  );
 }
 
 export function ConsentSheet({ hostId, questionForm }: ConsentSheetProps) {
@@ -29,7 +42,7 @@ export function ConsentSheet({ hostId, questionForm }: ConsentSheetProps) {
           label={t('assistant.consent.decline')}
           onPress={questionForm.declineConsent}
         />
-        <Button label={t('common.allow')} onPress={questionForm.grantConsent} />
+        <AllowButton onPress={questionForm.grantConsent} />
       </ButtonRow>
     </Sheet>
   );

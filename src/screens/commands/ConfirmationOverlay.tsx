@@ -5,7 +5,11 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
-import { useHasElapsed, useStoreDispatch, useStoreSelector } from '../../hooks';
+import {
+  useDoubleTapGuard,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../hooks';
 import {
   confirmationClosed,
   confirmCommand,
@@ -32,9 +36,6 @@ import {
 } from './command-wording';
 import { CommandEffect } from './CommandEffect';
 import { UnknownOutcomeWarning } from './UnknownOutcomeWarning';
-
-// Longer than a double tap, whose second half can land where the confirm button appears.
-const CONFIRM_ENABLE_DELAY_MS = 500;
 
 /** "Harbour Dental · Studio Mac", under the outlet that a node's power cycle switches. */
 function selectSubtitle(state: StoreState, command: Command): string {
@@ -72,7 +73,7 @@ function ConfirmationDialog({ request }: { request: CommandRequest }) {
   const dispatch = useStoreDispatch();
   const [typedName, setTypedName] = useState('');
   const { command } = request;
-  const isConfirmEnabled = useHasElapsed(CONFIRM_ENABLE_DELAY_MS);
+  const isGuardActive = useDoubleTapGuard();
   const subtitle = useStoreSelector(state => selectSubtitle(state, command));
   const refusal = useStoreSelector(state =>
     selectRequestRefusal(state, request),
@@ -91,7 +92,7 @@ function ConfirmationDialog({ request }: { request: CommandRequest }) {
       confirm={{
         label: getCommandVerb(t, command),
         disabled:
-          !isConfirmEnabled ||
+          isGuardActive ||
           refusal !== null ||
           !matchesRequiredName(requiredName, typedName),
         onPress: () => dispatch(confirmCommand(typedName)),

@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog, Text } from '../../components';
-import { useStoreSelector } from '../../hooks';
+import { useDoubleTapGuard, useStoreSelector } from '../../hooks';
 import { selectCanRebootOverShell } from '../../redux';
 import type { HostAction, SavedShellHost } from '../../types';
 import { formatSshDestination, matchesRequiredName } from '../../utils';
@@ -29,6 +29,7 @@ export function HostActionDialog({
   const { t } = useTranslation();
   const [typedName, setTypedName] = useState('');
   const canReboot = useStoreSelector(selectCanRebootOverShell);
+  const isGuardActive = useDoubleTapGuard();
   const isReboot = action.kind === 'reboot';
   const isForbidden = isReboot && !canReboot;
   const isNameMissing = isReboot && !matchesRequiredName(host.label, typedName);
@@ -45,7 +46,7 @@ export function HostActionDialog({
       error={isForbidden ? t('failure.forbidden.title') : undefined}
       confirm={{
         label: t(`helper.${action.kind}.verb`),
-        disabled: isForbidden || isNameMissing,
+        disabled: isGuardActive || isForbidden || isNameMissing,
         onPress: () => onConfirm(typedName),
       }}
       onCancel={onCancel}

@@ -4,7 +4,12 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Dialog, FormTextField, Text } from '../../components';
-import type { ChallengePrompt, HostKeyPrompt, ShellSession } from '../../hooks';
+import {
+  useDoubleTapGuard,
+  type ChallengePrompt,
+  type HostKeyPrompt,
+  type ShellSession,
+} from '../../hooks';
 import { formatHostAndPort, truncateText } from '../../utils';
 import { FingerprintCommand, HostKeyFingerprint } from './HostKeyFingerprint';
 
@@ -16,6 +21,7 @@ const limitServerText = (text: string) =>
 
 function HostKeyDialog({ host, hostKey, address, respond }: HostKeyPrompt) {
   const { t } = useTranslation();
+  const isGuardActive = useDoubleTapGuard();
   return (
     <Dialog
       visible
@@ -27,6 +33,7 @@ function HostKeyDialog({ host, hostKey, address, respond }: HostKeyPrompt) {
       })}
       confirm={{
         label: t('shell.hostKey.trust'),
+        disabled: isGuardActive,
         onPress: () => respond(true),
       }}
       onCancel={() => respond(false)}
@@ -90,7 +97,7 @@ export function LoginPrompts({ prompt }: Pick<ShellSession, 'prompt'>) {
     return null;
   }
   return prompt.kind === 'hostKey' ? (
-    <HostKeyDialog {...prompt} />
+    <HostKeyDialog key={prompt.host.id} {...prompt} />
   ) : (
     <ChallengeDialog {...prompt} />
   );

@@ -37,7 +37,10 @@ export function needsSessionPlaceholder(session: ShellSession): boolean {
   return !session.hasConnected || session.failure?.kind === 'hostKeyChanged';
 }
 
-function useFailureDetails({ host, session: { failure } }: SessionStatusProps) {
+function useFailureDetails({
+  host,
+  session: { failure, hasConnected, reconnect },
+}: SessionStatusProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const failedHost =
@@ -45,8 +48,16 @@ function useFailureDetails({ host, session: { failure } }: SessionStatusProps) {
   const isUnanswered =
     failure?.kind === 'unreachable' || failure?.kind === 'unknownHost';
 
+  const hasMeshRoute = failedHost.meshAddress && !failedHost.jumpHostId;
+
   let remedy: ButtonProps | undefined;
-  if (isUnanswered && failedHost.meshAddress && !failedHost.jumpHostId) {
+  if (failure?.kind === 'cancelled' && hasMeshRoute && !hasConnected) {
+    // The declined key may be that of a stranger with the same LAN address.
+    remedy = {
+      label: t('shell.changedKey.useMesh'),
+      onPress: () => reconnect({ useMeshAddress: true }),
+    };
+  } else if (isUnanswered && hasMeshRoute) {
     remedy = {
       label: t('shell.checkVpn'),
       onPress: () => navigation.navigate('Vpn'),

@@ -1,6 +1,7 @@
 import { buildIncident } from '../../desktop';
 import { buildOperationsFleet } from '../../support/operations-fleet';
 import { expect, expectAccessible, test } from '../support';
+import { doubleTapIntoDialog } from '../support/double-tap';
 import {
   getButton,
   getDialog,
@@ -60,6 +61,15 @@ test.describe('before consent', () => {
     await expect(page.getByText(ANSWER_ENDING)).toBeVisible();
     await expect(getComposer(page)).toHaveValue('');
     expect(listQuestionRequests()).toHaveLength(1);
+  });
+
+  test('a double tap on Send gives no consent', async ({ page }) => {
+    await getComposer(page).fill(QUESTION);
+
+    await doubleTapIntoDialog(getButton(page, 'Send'), 'Allow');
+    await getButton(page, 'Decline').click();
+
+    expect(listQuestionRequests()).toEqual([]);
   });
 
   test('a suggested question asks for consent too', async ({ page }) => {

@@ -1,6 +1,7 @@
 import { buildAttentionItem, toIsoTime } from '../../desktop';
 import { buildOperationsFleet } from '../../support/operations-fleet';
 import { expect, expectAccessible, test } from '../support';
+import { doubleTapIntoDialog } from '../support/double-tap';
 import {
   getButton,
   getDialog,
@@ -54,13 +55,7 @@ for (const [verb, result, approve] of [
 test('the second half of a double tap does not confirm the dialog', async ({
   page,
 }) => {
-  await getButton(page, 'Approve').evaluate(async (button: HTMLElement) => {
-    button.click();
-    await new Promise(resolve => setTimeout(resolve, 150));
-    Array.from(document.querySelectorAll<HTMLElement>('[aria-label=Approve]'))
-      .at(-1)
-      .click();
-  });
+  await doubleTapIntoDialog(getButton(page, 'Approve'), 'Approve');
 
   await expect(getDialogButton(page, 'Approve')).toBeEnabled();
   expect(app.desktop.executedCommands).toEqual([]);

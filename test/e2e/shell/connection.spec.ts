@@ -1,6 +1,7 @@
 import { startDemoSshServer } from '../../../dev/demo/ssh/demo-ssh-server';
 import { MINUTE_MS } from '../../../src/constants';
 import { expect, expectAccessible, test } from '../support';
+import { doubleTapIntoDialog } from '../support/double-tap';
 import {
   expectConnected,
   getButton,
@@ -35,6 +36,30 @@ test('sends no user name when the first key is declined', async ({ page }) => {
 
   await expect(page.getByText('Connection cancelled')).toBeVisible();
   expect(app.ssh.seenUsernames).toEqual([]);
+});
+
+test('a double tap on Connect trusts no key', async ({ page }) => {
+  await openShellHosts(page);
+
+  await doubleTapIntoDialog(getButton(page, 'Connect to nas'), 'Trust');
+  await getButton(page, 'Cancel').click();
+
+  expect(app.ssh.seenUsernames).toEqual([]);
+});
+
+test('offers the mesh address after the first key is declined', async ({
+  page,
+}) => {
+  app.setMeshEnabled(true);
+  await startConnecting(page);
+  await getButton(page, 'Cancel').click();
+
+  await getButton(page, 'Use the mesh address').click();
+  await trustHostKey(page);
+
+  await expect(
+    getVisibleText(page, `Mesh · ${NAS_MESH_ADDRESS}`),
+  ).toBeVisible();
 });
 
 test('blocks a changed key, with both fingerprints, and sends no user name', async ({

@@ -1,6 +1,7 @@
 import { createDemoHelper } from '../../../dev/demo/ssh/demo-helper';
 import { MINUTE_MS } from '../../../src/constants';
 import { expect, expectAccessible, test } from '../support';
+import { doubleTapIntoDialog } from '../support/double-tap';
 import {
   getButton,
   getField,
@@ -27,6 +28,7 @@ async function typeRebootConfirmation(page) {
   await getButton(page, 'Reboot host').click();
   await expect(getButton(page, 'Reboot')).toBeDisabled();
   await getField(page, 'Type nas to confirm').fill('nas');
+  await expect(getButton(page, 'Reboot')).toBeEnabled();
 }
 
 test.beforeEach(async ({ page, openApp }) => {
@@ -103,6 +105,17 @@ for (const { kind, name, logText, textAfterRestart } of [
     expect(listActionCalls()).toEqual([`restart_${kind} ${name}`]);
   });
 }
+
+test('a double tap on "Restart service" does not confirm it', async ({
+  page,
+}) => {
+  await getButton(page, /^backup.service/).click();
+
+  await doubleTapIntoDialog(getButton(page, 'Restart service'), 'Restart');
+  await getButton(page, 'Cancel').click();
+
+  expect(listActionCalls()).toEqual([]);
+});
 
 test('reboots once for a double tap', async ({ page }) => {
   await typeRebootConfirmation(page);
