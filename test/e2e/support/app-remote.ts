@@ -17,8 +17,13 @@ type Remote<Target> = {
     : Remote<Target[Key]>;
 };
 
+/** Resolves once the first screen is mounted. Nothing has text while the stored state loads. */
 export async function waitForApp(frame: Frame): Promise<void> {
-  await frame.waitForFunction(() => window.previewApp !== undefined);
+  await frame.waitForFunction(
+    () =>
+      window.previewApp !== undefined &&
+      document.getElementById('root')?.textContent,
+  );
 }
 
 /** Mirrors the browser Phone's controls: `await phone.lifecycle.suspendFor(durationMs)`. */

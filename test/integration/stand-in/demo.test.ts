@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { startDemo } from '../../../dev/demo';
-import { pairWithServer, waitUntil } from './server-fixture';
+import { waitUntil } from '../../support/wait-until';
+import { pairWithServer } from './server-fixture';
 
 // Only compared, never dialled.
 const SSH_SERVER_PORT = 1;

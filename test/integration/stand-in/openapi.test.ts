@@ -8,7 +8,8 @@ import { buildAiMessage, generateFleet } from '../../desktop';
 import { COMMAND_HANDLERS } from '../../desktop/logic/commands';
 import { READ_HANDLERS } from '../../desktop/logic/reads';
 import { parsePath } from '../../desktop/logic/router';
-import { openLiveSocket, pairWithServer, waitUntil } from './server-fixture';
+import { waitUntil } from '../../support/wait-until';
+import { openLiveSocket, pairWithServer } from './server-fixture';
 
 const document = parse(
   readFileSync(

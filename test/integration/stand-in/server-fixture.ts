@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { request as requestHttps } from 'node:https';
 import { text } from 'node:stream/consumers';
-import { setTimeout as delay } from 'node:timers/promises';
 import WebSocket from 'ws';
 import { createSigningClient } from './signing-client';
 
@@ -39,14 +38,4 @@ export async function openLiveSocket(server, client) {
   socket.on('message', data => frames.push(JSON.parse(String(data))));
   await once(socket, 'open');
   return { socket, frames };
-}
-
-export async function waitUntil(condition, timeoutMs = 10_000) {
-  const deadline = Date.now() + timeoutMs;
-  while (!condition()) {
-    if (Date.now() > deadline) {
-      throw new Error(`Condition not met within ${timeoutMs} ms: ${condition}`);
-    }
-    await delay(5);
-  }
 }

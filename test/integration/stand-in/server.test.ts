@@ -3,12 +3,8 @@ import { once } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { base32 } from '@scure/base';
 import { buildIncident, buildNode, startDesktopServer } from '../../desktop';
-import {
-  openLiveSocket,
-  pairWithServer,
-  sendHttps,
-  waitUntil,
-} from './server-fixture';
+import { waitUntil } from '../../support/wait-until';
+import { openLiveSocket, pairWithServer, sendHttps } from './server-fixture';
 import { buildErrorReply, createSigningClient } from './signing-client';
 
 let server;
