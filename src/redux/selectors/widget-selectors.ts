@@ -78,7 +78,7 @@ export interface WidgetPlaceOption {
   hostId: string;
   desktopName: string;
   place: Place;
-  searchText: string;
+  sortKey: string;
   isSelected: boolean;
 }
 
@@ -94,13 +94,13 @@ export const selectWidgetPlaceOptions = createSelector(
           hostId,
           desktopName,
           place,
-          searchText: foldText(`${place.name}\n${desktopName}`),
+          sortKey: foldText(`${place.name}\n${desktopName}`),
           isSelected: hostId === widgetHostId && place.id === widgetPlaceId,
         })),
       )
       .sort(
         (left, right) =>
-          Number(left.searchText > right.searchText) -
-          Number(left.searchText < right.searchText),
+          Number(left.sortKey > right.sortKey) -
+          Number(left.sortKey < right.sortKey),
       ),
 );

@@ -13,7 +13,12 @@ import {
 import { useStoreSelector } from '../../hooks';
 import { selectShellHosts } from '../../redux';
 import type { ScreenProps } from '../../types';
-import { foldText, formatSshDestination } from '../../utils';
+import {
+  compileSearchQuery,
+  formatSshDestination,
+  joinDetails,
+  matchesSearchQuery,
+} from '../../utils';
 import { UnsavedChangesBanner } from '../desktop/UnsavedChangesBanner';
 import { LocalNetworkBanner } from '../tools/LocalNetworkGate';
 import { ShellGate } from './ShellGate';
@@ -31,10 +36,11 @@ function useMatchingHosts(query: string) {
       collator.compare(left.label, right.label),
     );
   }, [hosts, language]);
-  const foldedQuery = foldText(query.trim());
+  const searchQuery = compileSearchQuery(query);
   return sortedHosts.filter(host =>
-    [host.label, formatSshDestination(host), host.meshAddress ?? ''].some(
-      text => foldText(text).includes(foldedQuery),
+    matchesSearchQuery(
+      joinDetails(host.label, formatSshDestination(host), host.meshAddress),
+      searchQuery,
     ),
   );
 }

@@ -8,9 +8,10 @@ import type {
   ScanStatus,
 } from '../../types';
 import {
-  foldText,
+  compileSearchQuery,
   groupServicesByDevice,
   joinDetails,
+  matchesSearchQuery,
   type DiscoveredDevice,
 } from '../../utils';
 import { DeviceCard } from './DeviceCard';
@@ -46,7 +47,7 @@ export function DiscoveryResults({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { services, searchedTypes } = report;
   const devices = useMemo(() => groupServicesByDevice(services), [services]);
-  const foldedQuery = foldText(query.trim());
+  const searchQuery = compileSearchQuery(query);
   const selectService = useCallback((service: DiscoveredService) => {
     setSelectedService(service);
     setIsSheetVisible(true);
@@ -59,16 +60,17 @@ export function DiscoveryResults({
       port,
       describeServiceType(type, t),
     ]);
-    return foldText(
+    return matchesSearchQuery(
       joinDetails(device.name, device.host, device.model, ...serviceTexts),
-    ).includes(foldedQuery);
+      searchQuery,
+    );
   }
 
   const emptyState = devices.length > 0 ? 'noMatch' : 'empty';
   return (
     <>
       <List
-        data={foldedQuery ? devices.filter(matchesQuery) : devices}
+        data={searchQuery.foldedText ? devices.filter(matchesQuery) : devices}
         keyExtractor={device => device.key}
         renderItem={({ item }) => (
           <DeviceCard device={item} onSelect={selectService} />

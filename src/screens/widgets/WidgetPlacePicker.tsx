@@ -15,7 +15,7 @@ import {
   settingsChanged,
   type WidgetPlaceOption,
 } from '../../redux';
-import { foldText } from '../../utils';
+import { compileSearchQuery, matchesSearchQuery } from '../../utils';
 
 interface PlaceListProps {
   options: readonly WidgetPlaceOption[];
@@ -73,11 +73,13 @@ export function WidgetPlacePicker() {
 
 function PlaceList({ options, onSelect }: PlaceListProps) {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
+  const [searchText, setSearchText] = useState('');
   const matches = useMemo(() => {
-    const foldedQuery = foldText(query.trim());
-    return options.filter(option => option.searchText.includes(foldedQuery));
-  }, [options, query]);
+    const query = compileSearchQuery(searchText);
+    return options.filter(({ place, desktopName }) =>
+      matchesSearchQuery(`${place.name}\n${desktopName}`, query),
+    );
+  }, [options, searchText]);
   const searchLabel = t('widgets.settings.searchPlaces');
 
   return (
@@ -91,8 +93,8 @@ function PlaceList({ options, onSelect }: PlaceListProps) {
           <SearchField
             label={searchLabel}
             placeholder={searchLabel}
-            value={query}
-            onChangeText={setQuery}
+            value={searchText}
+            onChangeText={setSearchText}
           />
         )
       }
