@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Modal, Platform, StyleSheet, View } from 'react-native';
+import type { Context, ReactNode } from 'react';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -20,6 +20,11 @@ interface ModalLayerProps {
   onRequestClose: () => void;
   children: ReactNode;
 }
+
+// Only React Native's strict API types declare this static.
+const { Context: ScrollViewContext } = ScrollView as typeof ScrollView & {
+  Context: Context<null>;
+};
 
 /** The scrim and keyboard-safe area under `Dialog` and `Sheet`. */
 export function ModalLayer({
@@ -53,7 +58,12 @@ export function ModalLayer({
   // UIKit refuses to present a Modal while a sibling is presented or dismissing.
   // A window overlay is a plain view, so layers can follow and cover one another.
   if (Platform.OS === 'ios') {
-    return <FullWindowOverlay>{content}</FullWindowOverlay>;
+    return (
+      <FullWindowOverlay>
+        {/* As in a Modal, a list here is not nested in the scroll view that renders the layer. */}
+        <ScrollViewContext value={null}>{content}</ScrollViewContext>
+      </FullWindowOverlay>
+    );
   }
   return (
     <Modal

@@ -5,8 +5,9 @@ import {
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, ScrollView } from 'react-native';
 import { Dialog, OptionSheet } from '../../../src/components';
+import { describePlatform } from '../support/describe-platform';
 
 function MuteFlow() {
   const [step, setStep] = useState('sheet');
@@ -37,6 +38,21 @@ test('a dialog opened from a sheet outlasts the sheet', async () => {
   });
 
   expect(screen.getByText('Mute mill-nas?')).toBeOnTheScreen();
+});
+
+describePlatform('ios', () => {
+  test('a sheet’s list is not nested in the scroll view that renders the sheet', () => {
+    const logError = jest.spyOn(console, 'error');
+
+    // A real ScrollView provides this context, but Jest's mock of it does not.
+    renderComponent(
+      <ScrollView.Context value={{ horizontal: false }}>
+        <MuteFlow />
+      </ScrollView.Context>,
+    );
+
+    expect(logError).not.toHaveBeenCalled();
+  });
 });
 
 test('only Android presents a native Modal', () => {
