@@ -1,4 +1,5 @@
-import type { Health, WidgetCard } from '../../src/types';
+import type { WidgetCard } from '../../src/types';
+import { resolveWidgetCard } from '../../src/utils';
 import { Card } from './controls';
 import type { PhonePanelProps } from './usePanel';
 
@@ -10,23 +11,24 @@ export function WidgetsCard({ app: { controls } }: PhonePanelProps) {
     controls.lifecycle.setState('active');
   }
 
-  function renderWidget(key: string, card: WidgetCard) {
-    const isStale =
-      card.staleAtMs !== null &&
-      controls.clock.getWallTimeMs() > card.staleAtMs;
-    const getTone = (tone: Health) => (isStale ? 'unknown' : tone);
+  function renderWidget(key: string, storedCard: WidgetCard) {
+    const card = resolveWidgetCard(
+      storedCard,
+      file!.staleLabel,
+      controls.clock.getWallTimeMs(),
+    );
     return (
       <button
         key={key}
         className="widget"
-        data-tone={getTone(card.tone)}
+        data-tone={card.tone}
         onClick={() => openWidget(card)}
       >
         <small>{card.title}</small>
-        <strong>{isStale ? file?.staleLabel : card.headline}</strong>
+        <strong>{card.headline}</strong>
         <span className="widget-figures">
           {card.figures.map(({ value, label, tone }) => (
-            <span key={label} data-tone={getTone(tone)}>
+            <span key={label} data-tone={tone}>
               <strong>{value}</strong>
               <small>{label}</small>
             </span>

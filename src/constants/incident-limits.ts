@@ -1,8 +1,5 @@
 // Room for a hand-over with a pasted log excerpt.
 export const MAX_NOTE_LENGTH = 2000;
 
-// Longer than any pasted host name or error line that is worth searching for.
-export const MAX_INCIDENT_QUERY_LENGTH = 200;
-
 // About ten screens of the Message Log. Scrolling to the end adds as many again.
 export const MESSAGE_BATCH_SIZE = 50;

@@ -28,13 +28,20 @@ export function MainTabBar({ state: tabState, navigation }: BottomTabBarProps) {
       ? selectOpenIncidentCount(state, host.id)
       : 0;
   });
+
+  function pressTab(name: string) {
+    const target = tabState.routes.find(route => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <TabBar
       tabs={TABS.map(({ name, labelKey, icon }) => ({
         label: t(labelKey),
         icon,
         isSelected: tabState.routes[tabState.index]?.name === name,
-        onPress: () => navigation.navigate(name),
+        onPress: () => pressTab(name),
         badge:
           name === 'Incidents'
             ? { count, label: t('desktop.openIncidents', { count }) }

@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, SummaryCard } from '../../components';
-import { useStoreDispatch, useStoreSelector } from '../../hooks';
+import {
+  useDevicePermission,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../hooks';
 import { promptAnswered, selectMayOfferNotifications } from '../../redux';
-import { useNotificationPermission } from './useNotificationPermission';
 
 export function NotificationOffer() {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const mayOffer = useStoreSelector(selectMayOfferNotifications);
-  const { status, requestPermission } = useNotificationPermission();
+  const { status, requestPermission } = useDevicePermission('notifications');
+  const dismissOffer = () => dispatch(promptAnswered('notifications'));
   if (!mayOffer || status !== 'requestable') {
     return null;
   }
@@ -22,12 +26,12 @@ export function NotificationOffer() {
           compact
           variant="secondary"
           label={t('common.notNow')}
-          onPress={() => dispatch(promptAnswered('notifications'))}
+          onPress={dismissOffer}
         />
         <Button
           compact
           label={t('alerts.offer.accept')}
-          onPress={requestPermission}
+          onPress={() => requestPermission().then(dismissOffer)}
         />
       </ButtonRow>
     </SummaryCard>

@@ -7,15 +7,20 @@ import {
   SummaryCard,
   TextButton,
 } from '../../components';
-import { useStoreDispatch } from '../../hooks';
-import { sendTestAlert } from '../../redux';
-import { useNotificationPermission } from './useNotificationPermission';
+import { useDevicePermission, usePhone, useStoreDispatch } from '../../hooks';
+import { promptAnswered, sendTestAlert } from '../../redux';
 
 export function NotificationPermissionCard() {
   const { t } = useTranslation();
-  const { status, requestPermission, openSystemSettings } =
-    useNotificationPermission();
+  const dispatch = useStoreDispatch();
+  const { openSystemSettings } = usePhone().permissions;
+  const { status, requestPermission } = useDevicePermission('notifications');
   const title = t('alerts.settings.notifications');
+
+  async function turnOnNotifications() {
+    await requestPermission();
+    dispatch(promptAnswered('notifications'));
+  }
 
   if (status === null) {
     return <SummaryCard title={title} subtitle={t('common.loading')} />;
@@ -51,7 +56,7 @@ export function NotificationPermissionCard() {
         label={t(
           isRequestable ? 'alerts.settings.turnOn' : 'common.openSettings',
         )}
-        onPress={isRequestable ? requestPermission : openSystemSettings}
+        onPress={isRequestable ? turnOnNotifications : openSystemSettings}
       />
     </SummaryCard>
   );

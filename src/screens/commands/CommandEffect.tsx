@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { CodeBlock, KeyValueRow, SummaryCard, Text } from '../../components';
-import { useStoreSelector } from '../../hooks';
+import { useStoreSelector, useTimeLabel } from '../../hooks';
 import { selectRow } from '../../redux';
 import type { Command } from '../../types';
 import { MarkdownText } from '../assistant/MarkdownText';
-import { useTimeLabel } from '../incidents/useTimeLabel';
 import { useNodeNames } from '../operations/useNodeNames';
 import { PowerEffect } from './PowerEffect';
 

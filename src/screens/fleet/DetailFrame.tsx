@@ -1,16 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader, Placeholder, ScrollBody } from '../../components';
-import { useStoreDispatch, useStoreSelector } from '../../hooks';
-import {
-  refreshDesktop,
-  selectConnection,
-  selectDesktopBlock,
-  selectIsFresh,
-} from '../../redux';
+import { useStoreSelector } from '../../hooks';
+import { selectIsFresh } from '../../redux';
 import { DesktopFrame } from '../desktop/DesktopFrame';
+import { useRefreshAction } from '../desktop/useRefreshAction';
 
 interface DetailFrameProps {
   hostId: string;
@@ -29,29 +24,17 @@ export function DetailFrame({
 }: DetailFrameProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useStoreDispatch();
-  const isRefreshing = useStoreSelector(
-    state => selectConnection(state, hostId).isRefreshing,
-  );
-  const isBlocked = useStoreSelector(
-    state => selectDesktopBlock(state, hostId) !== null,
-  );
+  const refreshAction = useRefreshAction(hostId);
   // A link can be newer than the cache, so only fresh data shows that a record was removed.
   const absence = useStoreSelector(state =>
     selectIsFresh(state, hostId) ? 'removed' : 'notLoaded',
   );
 
-  const refreshAction = {
-    label: t('common.refresh'),
-    icon: RefreshCw,
-    busy: isRefreshing,
-    onPress: () => dispatch(refreshDesktop(hostId)),
-  };
   const header = (
     <DetailHeader
       title={name ?? t(`fleet.missing.${kind}.header`)}
       onBack={navigation.goBack}
-      action={isBlocked ? undefined : refreshAction}
+      action={refreshAction}
     />
   );
   return (

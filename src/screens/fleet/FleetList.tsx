@@ -7,10 +7,14 @@ import {
   SegmentedControl,
   SummaryCard,
 } from '../../components';
-import { useStoreDispatch, useStoreSelector } from '../../hooks';
+import {
+  useScrollReset,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../hooks';
 import { refreshDesktop, selectHealthCounts } from '../../redux';
 import { NotificationOffer } from '../alerts/NotificationOffer';
-import { useScrollReset } from '../incidents/useScrollReset';
+import type { TabSearch } from '../desktop/useTabSearch';
 import { AppLockOffer } from '../lock/AppLockOffer';
 import { AttentionStrip } from './AttentionStrip';
 import { HealthFigures } from './HealthFigures';
@@ -21,7 +25,8 @@ import { useFleetRows, type FleetRow, type FleetView } from './useFleetRows';
 interface FleetListProps {
   hostId: string;
   view: FleetView;
-  onChangeView: (change: Partial<FleetView>) => void;
+  search: TabSearch;
+  onChangeView: (view: FleetView) => void;
 }
 
 const SEGMENTS = ['nodes', 'places'] as const;
@@ -30,13 +35,18 @@ function getRowKey(row: FleetRow): string {
   return 'place' in row ? `place:${row.place.id}` : `node:${row.id}`;
 }
 
-export function FleetList({ hostId, view, onChangeView }: FleetListProps) {
+export function FleetList({
+  hostId,
+  view,
+  search,
+  onChangeView,
+}: FleetListProps) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const counts = useStoreSelector(state => selectHealthCounts(state, hostId));
-  const rows = useFleetRows(hostId, view);
-  const { segment, health, searchText } = view;
-  const listRef = useScrollReset<FleetRow>(searchText ?? '');
+  const rows = useFleetRows(hostId, view, search.query);
+  const { segment, health } = view;
+  const listRef = useScrollReset<FleetRow>(search.query.foldedText);
   const renderRow = useCallback(
     ({ item }: { item: FleetRow }) =>
       'place' in item ? (
@@ -47,20 +57,24 @@ export function FleetList({ hostId, view, onChangeView }: FleetListProps) {
     [hostId],
   );
 
+  function clearFilters() {
+    onChangeView({ segment, health: null });
+    search.close();
+  }
+
   // A search leaves the space above the keyboard to its results, and to any filter that narrows them.
-  const isSearching = searchText !== null;
   const header = (
     <>
-      {(!isSearching || health !== null) && (
+      {(!search.isOpen || health !== null) && (
         <SummaryCard>
           <HealthFigures
             counts={counts}
             selectedHealth={health}
-            onSelect={value => onChangeView({ health: value })}
+            onSelect={value => onChangeView({ segment, health: value })}
           />
         </SummaryCard>
       )}
-      {!isSearching && (
+      {!search.isOpen && (
         <>
           <AttentionStrip hostId={hostId} />
           <AppLockOffer />
@@ -74,19 +88,19 @@ export function FleetList({ hostId, view, onChangeView }: FleetListProps) {
           label: t(`fleet.segment.${value}`),
         }))}
         value={segment}
-        onChange={value => onChangeView({ segment: value })}
+        onChange={value => onChangeView({ segment: value, health })}
       />
     </>
   );
   const empty =
-    health !== null || searchText ? (
+    health !== null || search.query.foldedText !== '' ? (
       <Placeholder
         kind="empty"
         icon={SearchX}
         title={t(`fleet.noMatches.${segment}`)}
         secondaryAction={{
           label: t('fleet.noMatches.showAll'),
-          onPress: () => onChangeView({ health: null, searchText: null }),
+          onPress: clearFilters,
         }}
       />
     ) : (

@@ -11,12 +11,11 @@ import {
   Text,
   TextButton,
 } from '../../components';
-import { useCommand, useStoreSelector } from '../../hooks';
+import { useCommand, useStoreSelector, useTimeLabel } from '../../hooks';
 import { useFormatter } from '../../i18n';
 import { selectAreChecksExpired, selectIsFresh } from '../../redux';
 import type { Failure, FleetNode, NodeCheck } from '../../types';
 import { joinDetails, summarizeChecks } from '../../utils';
-import { useTimeLabel } from '../incidents/useTimeLabel';
 
 interface NodeChecksProps {
   hostId: string;

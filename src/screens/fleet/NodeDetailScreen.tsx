@@ -118,13 +118,7 @@ export function NodeDetailScreen({ route }: ScreenProps<'NodeDetail'>) {
     selectRow(state, hostId, 'nodes', nodeId),
   );
   return (
-    // The key drops one node's checks when a link replaces the params with another's.
-    <DetailFrame
-      key={`${hostId}/${nodeId}`}
-      hostId={hostId}
-      kind="node"
-      name={node?.name}
-    >
+    <DetailFrame hostId={hostId} kind="node" name={node?.name}>
       {node && <NodeDetail hostId={hostId} node={node} />}
     </DetailFrame>
   );

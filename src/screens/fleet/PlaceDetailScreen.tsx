@@ -117,12 +117,7 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>) {
     ),
   );
   return (
-    <DetailFrame
-      key={`${hostId}/${placeId}`}
-      hostId={hostId}
-      kind="place"
-      name={summary?.place.name}
-    >
+    <DetailFrame hostId={hostId} kind="place" name={summary?.place.name}>
       {summary && <PlaceDetail hostId={hostId} summary={summary} />}
     </DetailFrame>
   );

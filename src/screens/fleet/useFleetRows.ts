@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useStoreSelector } from '../../hooks';
 import {
   selectAreChecksExpired,
@@ -8,19 +8,17 @@ import {
 } from '../../redux';
 import type { FleetNode, Health } from '../../types';
 import {
-  compileSearchQuery,
   filterNodesByHealth,
   filterPlaceSummaries,
   searchNodes,
   type PlaceSummary,
+  type SearchQuery,
 } from '../../utils';
 import { useSortedNodes } from './useSortedNodes';
 
 export interface FleetView {
   segment: 'nodes' | 'places';
   health: Health | null;
-  /** Null while the search field is closed. */
-  searchText: string | null;
 }
 
 export type FleetRow = FleetNode | PlaceSummary;
@@ -28,7 +26,8 @@ export type FleetRow = FleetNode | PlaceSummary;
 /** The sorted and filtered rows of the selected segment. */
 export function useFleetRows(
   hostId: string,
-  { segment, health, searchText }: FleetView,
+  { segment, health }: FleetView,
+  query: SearchQuery,
 ): readonly FleetRow[] {
   const nodes = useSortedNodes(
     useStoreSelector(state => selectNodes(state, hostId)),
@@ -41,10 +40,8 @@ export function useFleetRows(
   const placeSummaries = useStoreSelector(state =>
     segment === 'places' ? selectPlaceSummaries(state, hostId) : null,
   );
-  const deferredSearchText = useDeferredValue(searchText ?? '');
 
   return useMemo(() => {
-    const query = compileSearchQuery(deferredSearchText);
     return placeSummaries
       ? filterPlaceSummaries(placeSummaries, health, query)
       : searchNodes(
@@ -52,12 +49,5 @@ export function useFleetRows(
           places,
           query,
         );
-  }, [
-    areChecksExpired,
-    deferredSearchText,
-    health,
-    nodes,
-    placeSummaries,
-    places,
-  ]);
+  }, [areChecksExpired, health, nodes, placeSummaries, places, query]);
 }

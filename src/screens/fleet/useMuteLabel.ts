@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useStoreSelector } from '../../hooks';
+import { useStoreSelector, useTimeLabel } from '../../hooks';
 import { selectNowMs } from '../../redux';
 import type { FleetNode } from '../../types';
 import { isNodeMuted } from '../../utils';
-import { useTimeLabel } from '../incidents/useTimeLabel';
 
 /** "Muted until 10:00". Turns null when the mute ends, without a reply from the desktop. */
 export function useMuteLabel(node: FleetNode): string | null {

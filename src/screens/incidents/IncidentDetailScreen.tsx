@@ -1,15 +1,8 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { DetailHeader, FormBody, SectionHeading } from '../../components';
-import {
-  useDesktopRead,
-  useStoreDispatch,
-  useStoreSelector,
-} from '../../hooks';
+import { useDesktopRead, useStoreSelector } from '../../hooks';
 import {
   readIncidentTimeline,
-  refreshDesktop,
-  selectConnection,
   selectHasPermission,
   selectHost,
   selectHosts,
@@ -21,6 +14,7 @@ import { listOpenIncidentIds, type Outage } from '../../utils';
 import { AskAboutButton } from '../assistant/AskAboutButton';
 import { CommandButton } from '../commands/CommandButton';
 import { DesktopFrame } from '../desktop/DesktopFrame';
+import { useRefreshAction } from '../desktop/useRefreshAction';
 import { AcknowledgeAllButton } from './AcknowledgeAllButton';
 import { DiscardNoteDialog } from './DiscardNoteDialog';
 import { IncidentOutage } from './IncidentOutage';
@@ -91,7 +85,7 @@ export function IncidentDetailScreen({
 }: ScreenProps<'IncidentDetail'>) {
   const { hostId, incidentId } = route.params;
   const { t } = useTranslation();
-  const dispatch = useStoreDispatch();
+  const refreshAction = useRefreshAction(hostId);
   const noteForm = useNoteForm();
   const incident = useStoreSelector(state =>
     selectRow(state, hostId, 'incidents', incidentId),
@@ -101,9 +95,6 @@ export function IncidentDetailScreen({
   );
   const isPermitted = useStoreSelector(state =>
     selectHasPermission(state, hostId, 'incidents'),
-  );
-  const isRefreshing = useStoreSelector(
-    state => selectConnection(state, hostId).isRefreshing,
   );
   const desktopName = useStoreSelector(state =>
     selectHosts(state).length > 1 ? selectHost(state, hostId)?.name : undefined,
@@ -123,12 +114,7 @@ export function IncidentDetailScreen({
             title={t('incidents.detail.title')}
             subtitle={desktopName}
             onBack={navigation.goBack}
-            action={{
-              label: t('common.refresh'),
-              icon: RefreshCw,
-              busy: isRefreshing,
-              onPress: () => dispatch(refreshDesktop(hostId)),
-            }}
+            action={refreshAction}
           />
         }
         footer={

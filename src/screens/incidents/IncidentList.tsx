@@ -2,17 +2,22 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List, Placeholder } from '../../components';
-import { useStoreDispatch, useStoreSelector } from '../../hooks';
+import {
+  useScrollReset,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../hooks';
 import {
   refreshDesktop,
   selectHasPermission,
-  selectNeedsAttention,
+  selectHealthCounts,
   selectNodes,
   selectPlaces,
   selectResolvedGroups,
   selectUnresolvedGroups,
 } from '../../redux';
 import {
+  getWorstHealth,
   listOpenIncidentIds,
   searchIncidentGroups,
   type IncidentListItem,
@@ -24,7 +29,6 @@ import { IncidentRow } from './IncidentRow';
 import { NoMatchesPlaceholder } from './NoMatchesPlaceholder';
 import { OutageCard } from './OutageCard';
 import { useOpenIncident } from './useOpenIncident';
-import { useScrollReset } from './useScrollReset';
 
 interface IncidentListProps {
   hostId: string;
@@ -47,9 +51,11 @@ function NoIncidentsPlaceholder({
   segment,
 }: Pick<IncidentListProps, 'hostId' | 'segment'>) {
   const { t } = useTranslation();
-  // An empty list is not green while a node is down or the checks have expired.
+  // A stopped monitor opens no incident either, so an empty list alone is not green.
   const isAllClear = useStoreSelector(
-    state => segment === 'open' && !selectNeedsAttention(state, hostId),
+    state =>
+      segment === 'open' &&
+      getWorstHealth(selectHealthCounts(state, hostId)) === 'ok',
   );
   return (
     <Placeholder

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StatusRow } from '../../components';
-import { useStoreSelector } from '../../hooks';
+import { useStoreSelector, useTimeLabel } from '../../hooks';
 import { selectRow } from '../../redux';
 import { joinDetails } from '../../utils';
 import { getIncidentBadge, getIncidentTone } from './incident-appearance';
 import { useOpenIncident } from './useOpenIncident';
-import { useTimeLabel } from './useTimeLabel';
 
 interface IncidentRowProps {
   hostId: string;

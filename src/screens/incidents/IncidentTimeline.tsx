@@ -15,9 +15,9 @@ import {
   TextButton,
   TimelineRow,
 } from '../../components';
+import { useTimeLabel } from '../../hooks';
 import type { Failure, Incident, TimelineEntry } from '../../types';
 import { buildTimeline, joinDetails } from '../../utils';
-import { useTimeLabel } from './useTimeLabel';
 
 interface IncidentTimelineProps {
   incident: Incident;

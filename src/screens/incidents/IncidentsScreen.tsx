@@ -1,14 +1,11 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField, SegmentedControl } from '../../components';
-import { MAX_INCIDENT_QUERY_LENGTH } from '../../constants';
 import type { TabRoutes, TabScreenProps } from '../../types';
-import { compileSearchQuery } from '../../utils';
 import { DesktopFrame } from '../desktop/DesktopFrame';
 import { DesktopHeader } from '../desktop/DesktopHeader';
 import { PairedTabGate } from '../desktop/PairedTabGate';
+import { useTabSearch } from '../desktop/useTabSearch';
 import { IncidentList } from './IncidentList';
 import { MessageLog } from './MessageLog';
 
@@ -22,36 +19,21 @@ const SEGMENTS = ['open', 'resolved', 'messages'] as const;
 function IncidentsTab({ hostId, params }: IncidentsTabProps) {
   const { t } = useTranslation();
   const [segment, setSegment] = useState(params?.segment ?? 'open');
-  // Null while the search field is closed.
-  const [searchText, setSearchText] = useState<string | null>(null);
-  const deferredSearchText = useDeferredValue(searchText ?? '');
-  const query = useMemo(
-    () => compileSearchQuery(deferredSearchText),
-    [deferredSearchText],
-  );
+  const search = useTabSearch();
+  const { query, close: closeSearch } = search;
 
   // A link also closes the search, which could otherwise hide what the link is about.
   useEffect(() => {
     if (params?.segment) {
       setSegment(params.segment);
-      setSearchText(null);
+      closeSearch();
     }
-  }, [params]);
-
-  const closeSearch = () => setSearchText(null);
-  const searchAction =
-    searchText === null
-      ? {
-          label: t('common.search'),
-          icon: Search,
-          onPress: () => setSearchText(''),
-        }
-      : { label: t('incidents.search.close'), icon: X, onPress: closeSearch };
+  }, [closeSearch, params]);
 
   return (
     <DesktopFrame
       hostId={hostId}
-      header={<DesktopHeader hostId={hostId} action={searchAction} />}
+      header={<DesktopHeader hostId={hostId} action={search.headerAction} />}
       toolbar={
         <>
           <SegmentedControl
@@ -63,17 +45,14 @@ function IncidentsTab({ hostId, params }: IncidentsTabProps) {
             value={segment}
             onChange={setSegment}
           />
-          {searchText !== null && (
+          {search.isOpen && (
             <SearchField
-              autoFocus
+              {...search.fieldProps}
               label={t(
                 segment === 'messages'
                   ? 'incidents.search.messages'
                   : 'incidents.search.incidents',
               )}
-              maxLength={MAX_INCIDENT_QUERY_LENGTH}
-              value={searchText}
-              onChangeText={setSearchText}
             />
           )}
         </>

@@ -2,7 +2,11 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Column, List, Placeholder } from '../../components';
 import { MESSAGE_BATCH_SIZE } from '../../constants';
-import { useStoreDispatch, useStoreSelector } from '../../hooks';
+import {
+  useScrollReset,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../hooks';
 import { refreshDesktop, selectLoggedMessages } from '../../redux';
 import type { AlertMessage } from '../../types';
 import { createMessageSearch, type SearchQuery } from '../../utils';
@@ -10,7 +14,6 @@ import { MessageLogFooter, SearchCoverageNotice } from './MessageLogStatus';
 import { MessageRow } from './MessageRow';
 import { NoMatchesPlaceholder } from './NoMatchesPlaceholder';
 import { useOlderMessages } from './useOlderMessages';
-import { useScrollReset } from './useScrollReset';
 
 interface MessageLogProps {
   hostId: string;

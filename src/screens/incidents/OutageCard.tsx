@@ -10,7 +10,7 @@ import {
   StatusCard,
   Text,
 } from '../../components';
-import { useStoreSelector } from '../../hooks';
+import { useStoreSelector, useTimeLabel } from '../../hooks';
 import {
   selectAreChecksExpired,
   selectIsPlaceDown,
@@ -31,7 +31,6 @@ import {
   SEVERITY_TONES,
 } from './incident-appearance';
 import { useNodeAndPlace } from './useNodeAndPlace';
-import { useTimeLabel } from './useTimeLabel';
 
 interface OutageCardProps {
   hostId: string;

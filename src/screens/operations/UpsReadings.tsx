@@ -2,12 +2,11 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Caption, KeyValueRow, ProgressBar } from '../../components';
 import { MINUTE_MS } from '../../constants';
-import { useStoreSelector } from '../../hooks';
+import { useStoreSelector, useTimeLabel } from '../../hooks';
 import { useFormatter } from '../../i18n';
 import { selectNowMs } from '../../redux';
 import type { PowerTarget } from '../../types';
 import { estimateRuntimeMs, isOnBattery, joinDetails } from '../../utils';
-import { useTimeLabel } from '../incidents/useTimeLabel';
 
 // A common threshold at which a UPS tells its hosts to shut down.
 const LOW_BATTERY_PERCENT = 20;

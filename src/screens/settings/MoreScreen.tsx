@@ -14,6 +14,7 @@ import {
 import { useStoreSelector } from '../../hooks';
 import {
   selectHosts,
+  selectIsFresh,
   selectNetworkReport,
   selectShellBlock,
   selectShellHosts,
@@ -27,9 +28,12 @@ function PairingSummary() {
   const { t } = useTranslation();
   const hosts = useStoreSelector(selectHosts).filter(host => !host.pairingLoss);
   const [firstHost] = hosts;
+  const areAllFresh = useStoreSelector(state =>
+    selectHosts(state).every(host => selectIsFresh(state, host.id)),
+  );
   return (
     <Column gap="xs" align="center">
-      <Avatar size="large" tone={firstHost ? 'ok' : 'unknown'} />
+      <Avatar size="large" tone={firstHost && areAllFresh ? 'ok' : 'unknown'} />
       <Text variant="figure" role="heading">
         {t('common.appName')}
       </Text>

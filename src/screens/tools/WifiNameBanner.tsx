@@ -1,16 +1,22 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components';
-import { useLocationAccess, usePhone, useStoreSelector } from '../../hooks';
-import { selectNetworkReport } from '../../redux';
+import {
+  useDevicePermission,
+  usePhone,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../hooks';
+import { readNetwork, selectNetworkReport } from '../../redux';
 import { isWifiNameMissing } from '../../utils';
 
 /** Says why the Wi-Fi name is missing and how to allow it. Renders nothing otherwise. */
 export function WifiNameBanner() {
   const { t } = useTranslation();
   const { permissions } = usePhone();
+  const dispatch = useStoreDispatch();
   const report = useStoreSelector(selectNetworkReport);
-  const { status, requestAccess } = useLocationAccess();
+  const { status, requestPermission } = useDevicePermission('location');
   if (!report || !isWifiNameMissing(report) || status === null) {
     return null;
   }
@@ -24,7 +30,8 @@ export function WifiNameBanner() {
         status === 'requestable'
           ? {
               label: t('networkCheck.missingName.allow'),
-              onPress: requestAccess,
+              onPress: () =>
+                requestPermission().then(() => dispatch(readNetwork())),
             }
           : {
               label: t('common.openSettings'),

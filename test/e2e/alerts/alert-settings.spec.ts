@@ -47,6 +47,24 @@ test('links to the system settings when blocked, and notices a change there', as
   ).toBeVisible();
 });
 
+test('keeps the settings link on Android after a request reveals a block', async ({
+  page,
+  openApp,
+}) => {
+  const { phone } = await openApp({
+    paired: true,
+    phone: { platform: 'android', permissions: { notifications: 'blocked' } },
+  });
+  await openAlertSettings(page);
+  await page.getByRole('button', { name: 'Turn on notifications' }).click();
+
+  // Android pauses and resumes the activity for every request.
+  await phone.lifecycle.suspendFor(1000);
+  await page.getByRole('button', { name: 'Open settings' }).click();
+
+  expect(await phone.permissions.getSettingsOpenCount()).toBe(1);
+});
+
 test('Fleet offers notifications only after App Lock, and only once', async ({
   page,
   openApp,

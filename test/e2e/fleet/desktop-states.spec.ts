@@ -11,6 +11,7 @@ import {
 
 const LAST_UPDATED = /^Last updated \d\d:\d\d$/;
 const OK_GREEN = '#62C268';
+const OK_GREEN_RGB = 'rgb(98, 194, 104)';
 
 async function openWithFaults(openApp, faults) {
   const app = await openFleet(openApp);
@@ -104,6 +105,23 @@ test('an offline desktop leaves no green dot', async ({ page, openApp }) => {
 
   await expect(dot).not.toHaveAttribute('fill', OK_GREEN);
   await expectAccessible(page);
+});
+
+test('More has no green ring while the desktop is offline', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openFleet(openApp);
+  await page.getByRole('tab', { name: 'More' }).click();
+  const ring = getHeading(page, 'Lanward').locator(
+    'xpath=preceding-sibling::*',
+  );
+  await expect(ring).toHaveCSS('border-color', OK_GREEN_RGB);
+
+  app.server.setFaults({ offline: true });
+  await app.refresh();
+
+  await expect(ring).not.toHaveCSS('border-color', OK_GREEN_RGB);
 });
 
 test('a day offline names the day', async ({ page, openApp }) => {

@@ -186,3 +186,17 @@ test('mounts only the rows near the viewport of 50,000', async ({
   ).toBeVisible();
   expect(await getButton(page, /, Down,/).count()).toBeLessThan(100);
 });
+
+test('pressing the Fleet tab again returns to the top', async ({
+  page,
+  openApp,
+}) => {
+  await openFleet(openApp, { fleet: generateFleet({ nodeCount: 100 }) });
+  const nodesSegment = page.getByRole('tab', { name: 'Nodes' });
+  await getButton(page, /, OK,/).nth(11).scrollIntoViewIfNeeded();
+  await expect(nodesSegment).not.toBeInViewport();
+
+  await page.getByRole('tab', { name: 'Fleet' }).click();
+
+  await expect(nodesSegment).toBeInViewport();
+});

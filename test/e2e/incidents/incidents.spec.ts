@@ -200,3 +200,36 @@ test('mounts only a window of 2,000 open incidents', async ({
   await expect(buttons.first()).toBeVisible();
   expect(await buttons.count()).toBeLessThan(50);
 });
+
+test('an empty list is not green while the monitor is stopped', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openApp({
+    paired: true,
+    fleet: { nodes: [buildNode({ id: 'mill-nas' })] },
+  });
+  await openIncidentsTab(page);
+  const greenCheck = page.locator('svg.lucide-circle-check');
+  await expect(greenCheck).toBeVisible();
+
+  app.server.setFaults({ allProbesStopped: true });
+  await app.dispatch('refreshAllDesktops');
+
+  await expect(greenCheck).toBeHidden();
+});
+
+test('an incident’s pin warning offers only re-pairing', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openApp({ paired: true, fleet: buildOutageFleet(0) });
+  await openRouterIncident(page);
+
+  app.server.setFaults({ otherCertificate: true });
+  await app.dispatch('refreshAllDesktops');
+
+  await expect(
+    getButton(page, /^(Pair again|Refresh|Acknowledge)$/),
+  ).toHaveText(['Pair again']);
+});

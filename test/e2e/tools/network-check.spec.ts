@@ -62,9 +62,9 @@ test('follows the phone to cellular and onto the mesh', async ({
   await expect(getVisibleText(page, 'On (Tailscale)')).toBeVisible();
 });
 
-for (const [location, expectedReason] of [
-  ['blocked', /^Location access is off/],
-  ['approximate', /^It needs precise location/],
+for (const [platform, location, expectedReason] of [
+  ['ios', 'blocked', /^Location access is off/],
+  ['android', 'approximate', /^It needs precise location/],
 ]) {
   test(`recovers the Wi-Fi name from ${location} location through the settings`, async ({
     page,
@@ -72,7 +72,7 @@ for (const [location, expectedReason] of [
   }) => {
     const app = await openApp({
       ...TECHNICIAN_OPTIONS,
-      phone: { platform: 'android', permissions: { location } },
+      phone: { platform, permissions: { location } },
     });
     await openNetworkCheck(page);
     await expect(getVisibleText(page, expectedReason)).toBeVisible();

@@ -19,7 +19,13 @@ export function simulatePermissions({
   }
 
   const adapter: PermissionsAdapter = {
-    check: async permission => state.permissions[permission],
+    async check(permission) {
+      const status = state.permissions[permission];
+      // Android reveals a block only to a request.
+      return state.platform === 'android' && status === 'blocked'
+        ? 'requestable'
+        : status;
+    },
     async request(permission) {
       requests.push(permission);
       if (state.permissions[permission] === 'requestable') {

@@ -1,7 +1,7 @@
-import { useStoreSelector } from '../../hooks';
-import { useFormatter } from '../../i18n';
-import { selectTodayStartMs } from '../../redux';
-import type { IsoTime } from '../../types';
+import { useFormatter } from '../i18n';
+import { selectTodayStartMs } from '../redux';
+import type { IsoTime } from '../types';
+import { useStoreSelector } from './useStoreSelector';
 
 /** Returns a formatter of "17:02" or "yesterday 17:02". The caller re-renders only at midnight. */
 export function useTimeLabel(): (time: IsoTime) => string {
