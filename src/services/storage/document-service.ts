@@ -64,6 +64,7 @@ export function openDocument(
   );
   let nextChunkId = Math.max(0, ...storedChunkIds) + 1;
   let chunkByFirstRow = new Map<unknown, Chunk>();
+  let chunksByArray = new Map<unknown, Chunk[]>();
   let storedText: string | null = null;
 
   function readChunk(id: number): readonly unknown[] {
@@ -108,19 +109,24 @@ export function openDocument(
       return value;
     },
     write(value) {
-      const chunks: Chunk[] = [];
+      const nextChunksByArray = new Map<unknown, Chunk[]>();
       const text = JSON.stringify(value, (name, field: unknown) => {
         if (name !== CHUNKED_PROPERTY || !Array.isArray(field)) {
           return field;
         }
-        const fieldChunks = splitRows(field, chunkByFirstRow).map(writeChunk);
-        chunks.push(...fieldChunks);
+        const fieldChunks =
+          nextChunksByArray.get(field) ??
+          chunksByArray.get(field) ??
+          splitRows(field, chunkByFirstRow).map(writeChunk);
+        nextChunksByArray.set(field, fieldChunks);
         return fieldChunks.map(chunk => chunk.id);
       });
       if (text !== storedText) {
         store.write(key, text);
         storedText = text;
       }
+      const chunks = Array.from(nextChunksByArray.values()).flat();
+      chunksByArray = nextChunksByArray;
       chunkByFirstRow = new Map(chunks.map(chunk => [chunk.rows[0], chunk]));
       removeChunksExcept(chunks);
     },

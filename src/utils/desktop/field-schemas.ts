@@ -14,19 +14,20 @@ function createTextSchema(maxLength: number) {
   );
 }
 
-export const idSchema = v.pipe(
-  v.string(),
-  v.nonEmpty(),
-  v.maxLength(MAX_ID_LENGTH),
+// Ids and ports use one predicate each: without a JIT, a pipe costs more than its checks.
+export const idSchema = v.custom<string>(
+  value =>
+    typeof value === 'string' && value !== '' && value.length <= MAX_ID_LENGTH,
+);
+export const portSchema = v.custom<number>(
+  value =>
+    typeof value === 'number' &&
+    Number.isInteger(value) &&
+    value >= 1 &&
+    value <= MAX_PORT,
 );
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 export const longTextSchema = createTextSchema(MAX_TEXT_LENGTH);
-export const portSchema = v.pipe(
-  v.number(),
-  v.integer(),
-  v.minValue(1),
-  v.maxValue(MAX_PORT),
-);
 
 // A regular expression costs more than `Date.parse` without a JIT, and accepts month 13.
 export const isoTimeSchema = v.custom<string>(

@@ -1,6 +1,6 @@
 import { MAX_STORED_MESSAGES } from '../../constants';
 import type { AlertMessage } from '../../types';
-import { getRowIndex } from '../row-index';
+import { findRow } from '../row-index';
 import { parseAlertMessage } from './record-parsers';
 import { parseRowsById } from './row-parser';
 
@@ -31,14 +31,13 @@ export function mergeMessages(
   if (inputs.length === 0 && removedIds.length === 0) {
     return messages;
   }
-  const heldMessages = getRowIndex(messages);
   const changedMessages = Array.from(
     parseRowsById(
       inputs.slice(0, MAX_STORED_MESSAGES),
       parseAlertMessage,
-      heldMessages,
+      messages,
     ).values(),
-  ).filter(message => message !== heldMessages.get(message.id));
+  ).filter(message => message !== findRow(messages, message.id));
   if (changedMessages.length === 0 && removedIds.length === 0) {
     return messages;
   }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { hasSameItems } from '../arrays';
+import { getRowIndex } from '../row-index';
 
 type Fields = Record<string, unknown>;
 
@@ -70,13 +71,16 @@ export function parseRows<Row>(
 export function parseRowsById<Row extends { id: string }>(
   inputs: readonly unknown[],
   parseRow: RowParser<Row>,
-  heldRows: ReadonlyMap<unknown, Row>,
+  heldRows: readonly Row[],
 ): Map<string, Row> {
+  const heldIndexById = getRowIndex(heldRows);
   const rows = new Map<string, Row>();
   let previousRow: Row | undefined;
   inputs.forEach(input => {
+    const heldIndex = heldIndexById.get((input as Fields | null)?.id);
     // A new row shares most field values with its predecessor.
-    const template = heldRows.get((input as Fields | null)?.id) ?? previousRow;
+    const template =
+      heldIndex === undefined ? previousRow : heldRows[heldIndex];
     const row = parseRow(input, template);
     if (row) {
       rows.set(row.id, row);

@@ -1,6 +1,6 @@
 import type { Table } from '../../types';
 import { hasSameItems } from '../arrays';
-import { getRowIndex } from '../row-index';
+import { findRow, upsertRows } from '../row-index';
 import { parseRowsById, type RowParser } from './row-parser';
 
 interface TableUpdate {
@@ -13,6 +13,49 @@ interface TableUpdate {
   isRead: boolean;
 }
 
+interface RowChanges<Row> {
+  incomingRows: Map<string, Row>;
+  removedIds: readonly string[];
+  /** Rows that a higher revision wrote or removed, which stay as they are. */
+  newerIds: ReadonlySet<string>;
+}
+
+/** Keeps the rows that the changes do not name. Returns `heldRows` itself if nothing changes. */
+function patchRows<Row extends { id: string }>(
+  heldRows: readonly Row[],
+  { incomingRows, removedIds, newerIds }: RowChanges<Row>,
+): readonly Row[] {
+  const changedRows = Array.from(incomingRows.values()).filter(
+    row => !newerIds.has(row.id) && row !== findRow(heldRows, row.id),
+  );
+  const rows =
+    changedRows.length > 0 ? upsertRows(heldRows, changedRows) : heldRows;
+  const idsToRemove = new Set(
+    removedIds.filter(id => !newerIds.has(id) && findRow(rows, id)),
+  );
+  return idsToRemove.size > 0
+    ? rows.filter(row => !idsToRemove.has(row.id))
+    : rows;
+}
+
+/** Drops the rows that the changes do not name, and edits `incomingRows` to match its result. */
+function replaceRows<Row extends { id: string }>(
+  heldRows: readonly Row[],
+  { incomingRows, removedIds, newerIds }: RowChanges<Row>,
+): readonly Row[] {
+  removedIds.forEach(id => incomingRows.delete(id));
+  for (const id of newerIds) {
+    const heldRow = findRow(heldRows, id);
+    if (heldRow) {
+      incomingRows.set(id, heldRow);
+    } else {
+      incomingRows.delete(id);
+    }
+  }
+  const rows = Array.from(incomingRows.values());
+  return hasSameItems(rows, heldRows) ? heldRows : rows;
+}
+
 /** Applies `update` without undoing anything that a higher revision wrote or removed. */
 export function mergeTable<Row extends { id: string }>(
   table: Table<Row>,
@@ -22,33 +65,16 @@ export function mergeTable<Row extends { id: string }>(
   if (table.revision !== null && update.revision < table.revision) {
     return table;
   }
-  const heldRows = getRowIndex(table.rows);
-  const incomingRows = parseRowsById(update.inputs, parseRow, heldRows);
+  const incomingRows = parseRowsById(update.inputs, parseRow, table.rows);
   const newerRevisions = table.newerRevisions.filter(
     ([, revision]) => revision > update.revision,
   );
-
-  let rows = table.rows;
-  if (
-    !update.isPartial ||
-    incomingRows.size > 0 ||
-    update.removedIds.length > 0
-  ) {
-    const mergedRows = update.isPartial
-      ? overlayRows(heldRows, incomingRows)
-      : incomingRows;
-    update.removedIds.forEach(id => mergedRows.delete(id));
-    for (const [id] of newerRevisions) {
-      const heldRow = heldRows.get(id);
-      if (heldRow) {
-        mergedRows.set(id, heldRow);
-      } else {
-        mergedRows.delete(id);
-      }
-    }
-    const nextRows = Array.from(mergedRows.values());
-    rows = hasSameItems(nextRows, table.rows) ? table.rows : nextRows;
-  }
+  const applyChanges = update.isPartial ? patchRows : replaceRows;
+  const rows = applyChanges(table.rows, {
+    incomingRows,
+    removedIds: update.removedIds,
+    newerIds: new Set(newerRevisions.map(([id]) => id)),
+  });
 
   if (update.isRead) {
     return { rows, revision: update.revision, newerRevisions };
@@ -65,13 +91,4 @@ export function mergeTable<Row extends { id: string }>(
     revision: table.revision,
     newerRevisions: Array.from(revisionById),
   };
-}
-
-function overlayRows<Row>(
-  heldRows: ReadonlyMap<string, Row>,
-  incomingRows: ReadonlyMap<string, Row>,
-): Map<string, Row> {
-  const rows = new Map(heldRows);
-  incomingRows.forEach((row, id) => rows.set(id, row));
-  return rows;
 }

@@ -9,8 +9,10 @@ export function isAddressInSubnet(address: string, cidr: string): boolean {
   if (isIpv6Address(address) !== isIpv6Address(cidr)) {
     return false;
   }
+  // `ipaddr.parseCIDR` throws and catches an IPv6 error for every IPv4 subnet, which is slow.
+  const family = isIpv6Address(cidr) ? ipaddr.IPv6 : ipaddr.IPv4;
   try {
-    return ipaddr.parse(address).match(ipaddr.parseCIDR(cidr.trim()));
+    return family.parse(address).match(family.parseCIDR(cidr.trim()));
   } catch {
     return false;
   }

@@ -90,3 +90,27 @@ test.each([0, 1, 3])(
     expect(openDocument(store, 'key').read()).toEqual({ rows });
   },
 );
+
+test('an unchanged list keeps its chunks when another list changes', () => {
+  const store = createStore();
+  const document = openDocument(store, 'key');
+  const nodes = { rows: buildRows(300) };
+  const messages = { rows: buildRows(150, 'message') };
+
+  document.write({ nodes, messages: { rows: [] } });
+  document.write({ nodes, messages });
+
+  expect(openDocument(store, 'key').read()).toEqual({ nodes, messages });
+});
+
+test('a list that returns after its chunks were removed is written again', () => {
+  const store = createStore();
+  const document = openDocument(store, 'key');
+  const rows = buildRows(300);
+
+  document.write({ rows });
+  document.write({ rows: [] });
+  document.write({ rows });
+
+  expect(openDocument(store, 'key').read()).toEqual({ rows });
+});
