@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { NodeStatus } from '../../types';
 import {
   getApprovalState,
@@ -24,8 +24,10 @@ export const selectPowerTargets = (state: StoreState, hostId: string) =>
   selectRows(state, hostId, 'power');
 
 export const selectPowerSummary = createSelector(
-  [selectPowerTargets],
+  [selectPowerTargets, selectNowMs],
   summarizePower,
+  // The default cache would keep one result for every tick of the clock.
+  { memoize: lruMemoize },
 );
 
 export const selectPowerGroups = createSelector(

@@ -2,13 +2,14 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow, StatusCard } from '../../components';
 import { useStoreSelector } from '../../hooks';
-import { selectNodes, selectRow } from '../../redux';
+import { selectNodes, selectNowMs, selectRow } from '../../redux';
 import type { PowerTarget } from '../../types';
 import {
   getPowerActions,
+  getPowerCondition,
   getPowerTargetPlaceId,
-  isOnBattery,
   joinDetails,
+  reportsPowerSource,
 } from '../../utils';
 import { describeCommand } from '../commands/command-wording';
 import { CommandButton } from '../commands/CommandButton';
@@ -19,7 +20,6 @@ import { useNodeNames } from './useNodeNames';
 
 const CONDITION_TONES = {
   on: 'ok',
-  onMains: 'ok',
   off: 'warning',
   onBattery: 'down',
   unknown: 'unknown',
@@ -28,16 +28,6 @@ const CONDITION_TONES = {
 interface TargetProps {
   hostId: string;
   target: PowerTarget;
-}
-
-function getCondition(target: PowerTarget) {
-  if (isOnBattery(target)) {
-    return 'onBattery';
-  }
-  // A desktop that omits `readAt` may omit `onBatterySince` too, so mains cannot be inferred.
-  const isOnMains =
-    target.kind === 'ups' && target.state === 'on' && target.readAt !== null;
-  return isOnMains ? 'onMains' : target.state;
 }
 
 function PowerButtons({ hostId, target }: TargetProps) {
@@ -80,7 +70,11 @@ export const PowerCard = memo(function PowerCardContent({
     const placeId = getPowerTargetPlaceId(target, selectNodes(state, hostId));
     return selectRow(state, hostId, 'places', placeId)?.name;
   });
-  const condition = getCondition(target);
+  const condition = useStoreSelector(state =>
+    getPowerCondition(target, selectNowMs(state)),
+  );
+  const stateKey =
+    condition === 'on' && reportsPowerSource(target) ? 'onMains' : condition;
   const tone = CONDITION_TONES[condition];
   const actions = getPowerActions(target);
 
@@ -101,7 +95,7 @@ export const PowerCard = memo(function PowerCardContent({
             ? t('operations.power.feeds', { names })
             : t('operations.power.feedsNothing'),
         )}
-        badge={{ label: t(`operations.power.state.${condition}`), tone }}
+        badge={{ label: t(`operations.power.state.${stateKey}`), tone }}
       />
       {target.kind === 'ups' && <UpsReadings ups={target} />}
       {actions.includes('cycle') && (

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '../../constants';
 import type { FleetNode, Place, PowerAction, PowerTarget } from '../../types';
 import { groupByKey } from '../arrays';
+import { isCheckExpired } from '../node-status';
 import { findRow } from '../row-index';
 
 export interface PowerGroup {
@@ -38,6 +39,19 @@ export function getPowerTargetPlaceId(
 
 export function isOnBattery(target: PowerTarget): boolean {
   return target.kind === 'ups' && target.onBatterySince !== null;
+}
+
+/** As with a node's check, an expired reading says nothing about the present state. */
+export function getPowerCondition(target: PowerTarget, nowMs: number) {
+  if (isOnBattery(target)) {
+    return 'onBattery';
+  }
+  return isCheckExpired(target.readAt, nowMs) ? 'unknown' : target.state;
+}
+
+/** A desktop that omits `readAt` may omit `onBatterySince` too, so mains cannot be inferred. */
+export function reportsPowerSource(target: PowerTarget): boolean {
+  return target.kind === 'ups' && target.readAt !== null;
 }
 
 /** On battery, the reported runtime is counted down from `readAt`. Null when it is not reported. */
@@ -93,9 +107,9 @@ const POWER_CONDITIONS_WORST_FIRST = [
 ] as const;
 
 /** The worst condition among `targets`, and how many are in it. */
-export function summarizePower(targets: readonly PowerTarget[]) {
+export function summarizePower(targets: readonly PowerTarget[], nowMs: number) {
   const targetsByCondition = groupByKey(targets, target =>
-    isOnBattery(target) ? 'onBattery' : target.state,
+    getPowerCondition(target, nowMs),
   );
   for (const condition of POWER_CONDITIONS_WORST_FIRST) {
     const count = targetsByCondition.get(condition)?.length;

@@ -92,10 +92,13 @@ test.each([
   [[], 'none', 0],
   [[{}, {}], 'on', 2],
   [[{}, { state: 'unknown' }], 'unknown', 1],
+  [[{ kind: 'ups', readAt: getTimeBefore(14) }], 'on', 1],
+  [[{ kind: 'ups', readAt: getTimeBefore(15) }], 'unknown', 1],
+  [[{ ...ON_BATTERY, readAt: getTimeBefore(15) }], 'onBattery', 1],
   [[{ state: 'off' }, { state: 'unknown' }], 'off', 1],
   [[{ state: 'off' }, ON_BATTERY], 'onBattery', 1],
 ])('%j is summarized as %s', (targets, condition, count) => {
-  expect(summarizePower(targets.map(parseTarget))).toEqual({
+  expect(summarizePower(targets.map(parseTarget), NOW_MS)).toEqual({
     condition,
     count,
   });
