@@ -2,26 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, ChipRow, Column, Row, Text } from '../../components';
 import { useFormatter } from '../../i18n';
-import type { HostProcess, HostReport } from '../../types';
+import type { HostReport } from '../../types';
+import { listTopProcesses, type ProcessSortKey } from '../../utils';
 import { HelperCard } from './HelperCard';
-
-const TOP_PROCESS_COUNT = 5;
-
-type SortKey = 'cpuPercent' | 'memoryBytes';
-
-function listTopProcesses(processes: HostProcess[], sortKey: SortKey) {
-  return [...processes]
-    .sort(
-      (left, right) =>
-        right[sortKey] - left[sortKey] || right.memoryBytes - left.memoryBytes,
-    )
-    .slice(0, TOP_PROCESS_COUNT);
-}
 
 export function ProcessesCard({ result }: { result: HostReport['processes'] }) {
   const { t } = useTranslation();
   const { formatBytes, formatPercent } = useFormatter();
-  const [sortKey, setSortKey] = useState<SortKey>('cpuPercent');
+  const [sortKey, setSortKey] = useState<ProcessSortKey>('cpuPercent');
   return (
     <HelperCard title={t('helper.processes.title')} result={result}>
       {({ rows, isPartial }) => (

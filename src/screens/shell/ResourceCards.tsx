@@ -9,27 +9,18 @@ import {
   Row,
   Text,
 } from '../../components';
-import { USAGE_THRESHOLDS } from '../../constants';
 import { useFormatter } from '../../i18n';
 import type { ByteUsage, HostReport } from '../../types';
-import { joinDetails } from '../../utils';
+import { getUsageHealth, getUsedFraction, joinDetails } from '../../utils';
 import { HelperCard } from './HelperCard';
 
 /** A storage pool can have hundreds of file systems; the fullest come first. */
 const MAX_DISK_COUNT = 12;
 
-function getUsageTone(fraction: number) {
-  if (fraction >= USAGE_THRESHOLDS.critical) {
-    return 'down';
-  }
-  return fraction >= USAGE_THRESHOLDS.high ? 'warning' : 'ok';
-}
-
 function UsageMeter({ label, usage }: { label: string; usage: ByteUsage }) {
   const { t } = useTranslation();
   const { formatBytes, formatPercent } = useFormatter();
-  const fraction = usage.usedBytes / usage.totalBytes;
-  const tone = getUsageTone(fraction);
+  const tone = getUsageHealth(usage);
   return (
     <Column gap="xs">
       <Row gap="sm">
@@ -44,7 +35,11 @@ function UsageMeter({ label, usage }: { label: string; usage: ByteUsage }) {
           {formatPercent(Math.ceil((100 * usage.usedBytes) / usage.totalBytes))}
         </Text>
       </Row>
-      <ProgressBar label={label} fraction={fraction} tone={tone} />
+      <ProgressBar
+        label={label}
+        fraction={getUsedFraction(usage)}
+        tone={tone}
+      />
       <Caption>
         {t('helper.usage.figures', {
           used: formatBytes(usage.usedBytes),

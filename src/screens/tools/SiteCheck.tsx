@@ -48,7 +48,7 @@ export function SiteCheck({ match, confidence, children }: SiteCheckProps) {
   const isScanStale = useStoreSelector(
     state =>
       scan !== null &&
-      selectNowMs(state) - scan.startedAtMs > MAX_RESULT_AGE_MS,
+      Math.abs(selectNowMs(state) - scan.startedAtMs) > MAX_RESULT_AGE_MS,
   );
   const rows = useMemo(
     () => (scan ? listSiteRows(nodes, scan, confidence, areChecksExpired) : []),

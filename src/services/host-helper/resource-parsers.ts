@@ -1,5 +1,5 @@
-import { USAGE_THRESHOLDS } from '../../constants';
 import type { HostDisk, HostSections } from '../../types';
+import { getUsageHealth, getUsedFraction } from '../../utils';
 
 const KIB = 1024;
 
@@ -14,14 +14,12 @@ const MEMORY_SOURCE = /^(tmpfs|shm)$/;
 const SYSTEM_MOUNT_POINT =
   /^\/(rom$|snap\/|var\/lib\/snapd\/|System\/Volumes\/(?!Data$))/;
 
-const getUsedFraction = (disk: HostDisk) => disk.usedBytes / disk.totalBytes;
-
 function isRelevantDisk(source: string, disk: HostDisk): boolean {
   if (disk.mountPoint === '/') {
     return true;
   }
   if (MEMORY_SOURCE.test(source)) {
-    return getUsedFraction(disk) >= USAGE_THRESHOLDS.high;
+    return getUsageHealth(disk) !== 'ok';
   }
   return (
     !VIRTUAL_SOURCE.test(source) && !SYSTEM_MOUNT_POINT.test(disk.mountPoint)

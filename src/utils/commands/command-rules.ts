@@ -11,6 +11,7 @@ import { normalizeTypedText } from '../host-input';
 import { isApprovalExpired } from '../operations/approval-state';
 import { getPowerActions } from '../operations/power-targets';
 import { findRow } from '../row-index';
+import { straightenQuotes } from '../straight-quotes';
 import { encodeUrlComponent } from '../url-encoding';
 import { getPowerScope, type PowerCommand } from './power-preview';
 
@@ -167,10 +168,8 @@ export function getCommandRule(
 
 /** Undoes what a phone keyboard does to a name: capitals, smart punctuation, extra spaces. */
 function normalizeName(name: string): string {
-  return normalizeTypedText(name)
+  return straightenQuotes(normalizeTypedText(name))
     .toLowerCase()
-    .replace(/[\u2018\u2019]/g, "'")
-    .replace(/[\u201c\u201d]/g, '"')
     .replace(/[-\u2010-\u2015]+/g, '-')
     .replace(/\s+/g, ' ');
 }

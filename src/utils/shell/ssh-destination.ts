@@ -8,7 +8,7 @@ import {
   type HostAndPort,
   type HostInputError,
 } from '../host-input';
-import { straightenQuotes } from './straight-quotes';
+import { straightenQuotes } from '../straight-quotes';
 
 interface SshDestination extends HostAndPort {
   username: string | null;

@@ -1,4 +1,4 @@
-import { straightenQuotes } from './straight-quotes';
+import { straightenQuotes } from '../straight-quotes';
 
 /**
  * The field starts with padding, because many keyboards report no Backspace in an empty field.
