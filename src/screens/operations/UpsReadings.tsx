@@ -6,10 +6,22 @@ import { useStoreSelector, useTimeLabel } from '../../hooks';
 import { useFormatter } from '../../i18n';
 import { selectNowMs } from '../../redux';
 import type { PowerTarget } from '../../types';
-import { estimateRuntimeMs, isOnBattery, joinDetails } from '../../utils';
+import {
+  estimateRuntimeMs,
+  getPowerCondition,
+  isOnBattery,
+  joinDetails,
+} from '../../utils';
 
 // A common threshold at which a UPS tells its hosts to shut down.
 const LOW_BATTERY_PERCENT = 20;
+
+const GAUGE_TONES = {
+  on: 'ok',
+  off: 'ok',
+  onBattery: 'warning',
+  unknown: 'unknown',
+} as const;
 
 function describeRuntime(
   t: TFunction,
@@ -42,7 +54,9 @@ export function UpsReadings({ ups }: { ups: PowerTarget }) {
     describeRuntime(t, ups, selectNowMs(state)),
   );
   const { batteryPct, onBatterySince, readAt } = ups;
-  const chargedTone = isOnBattery(ups) ? 'warning' : 'ok';
+  const chargedTone = useStoreSelector(
+    state => GAUGE_TONES[getPowerCondition(ups, selectNowMs(state))],
+  );
 
   return (
     <>
@@ -69,15 +83,14 @@ export function UpsReadings({ ups }: { ups: PowerTarget }) {
         )}
         value={runtime}
       />
-      {onBatterySince !== null && (
-        <Caption>
-          {joinDetails(
+      <Caption>
+        {joinDetails(
+          onBatterySince &&
             t('operations.power.since', { time: getTimeLabel(onBatterySince) }),
-            readAt &&
-              t('operations.power.readAt', { time: getTimeLabel(readAt) }),
-          )}
-        </Caption>
-      )}
+          readAt &&
+            t('operations.power.readAt', { time: getTimeLabel(readAt) }),
+        )}
+      </Caption>
     </>
   );
 }

@@ -53,6 +53,27 @@ test('a UPS on battery comes first, with a gauge and an estimate', async ({
   await expectAccessible(page);
 });
 
+for (const [ageMinutes, expectedState] of [
+  [1, 'On mains'],
+  [20, 'Not reported'],
+] as const) {
+  test(`a UPS that was read ${ageMinutes} min ago is "${expectedState}"`, async ({
+    page,
+  }) => {
+    app.desktop.putRows('power', [
+      buildPowerTarget({
+        id: 'ups',
+        kind: 'ups',
+        batteryPct: 100,
+        runtimeMin: 30,
+        readAt: toIsoTime(Date.now() - ageMinutes * MINUTE_MS),
+      }),
+    ]);
+
+    await expect(page.getByText(expectedState, { exact: true })).toBeVisible();
+  });
+}
+
 test('impossible UPS readings are "Not reported"', async ({ page }) => {
   app.desktop.putRows('power', [
     buildPowerTarget({
