@@ -1,21 +1,16 @@
 import { HOUR_MS, MINUTE_MS } from '../../../src/constants';
 import { selectCommandRecords } from '../../../src/redux';
-import { buildIncident } from '../../desktop';
+import { buildNode } from '../../desktop';
 import { startPairedApp, stopTestApps } from '../../support/test-app';
 
 afterEach(stopTestApps);
 
-const addNote = {
-  kind: 'addNote',
-  hostId: 'studio-mac',
-  incidentId: 'i1',
-  text: 'On my way',
-};
+const checkNode = { kind: 'checkNode', hostId: 'studio-mac', nodeId: 'nas' };
 
 async function startApp() {
   const desktopClock = { offsetMs: 0 };
   const app = await startPairedApp({
-    data: { incidents: [buildIncident({ id: 'i1' })] },
+    data: { nodes: [buildNode({ id: 'nas' })] },
     faults: { noSocket: true },
     now: () => Date.now() + desktopClock.offsetMs,
   });
@@ -31,7 +26,7 @@ describe('a command that ran, and that a restored desktop has forgotten', () => 
   test('is not sent again', async () => {
     const { app } = await startApp();
     const reply = app.server.holdNextReply();
-    const outcome = app.runCommand(addNote);
+    const outcome = app.runCommand(checkNode);
     await reply.held;
 
     restoreDesktop(app);
@@ -43,7 +38,7 @@ describe('a command that ran, and that a restored desktop has forgotten', () => 
   test('stays unknown when the restore falls between a refresh and its query', async () => {
     const { app, desktopClock } = await startApp();
     const commandReply = app.server.holdNextReply();
-    void app.runCommand(addNote);
+    void app.runCommand(checkNode);
     await commandReply.held;
     app.controls.lifecycle.setNextLaunchState('background');
     await app.killAndRelaunch();
@@ -66,7 +61,7 @@ describe('a command that ran, and that a restored desktop has forgotten', () => 
 test('a command confirmed under a fast clock is not sent once the clock is corrected', async () => {
   const { app } = await startApp();
   app.controls.clock.shiftWallClock(HOUR_MS);
-  const outcome = app.runCommand(addNote);
+  const outcome = app.runCommand(checkNode);
 
   app.controls.clock.resetWallClock();
 
