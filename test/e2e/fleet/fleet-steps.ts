@@ -6,9 +6,9 @@ import {
   toIsoTime,
 } from '../../desktop';
 import { expect } from '../support';
-import { getButton } from '../tools/tool-steps';
+import { getButton } from '../support/locators';
 
-export { getButton, getVisibleText } from '../tools/tool-steps';
+export { getButton, getVisibleText } from '../support/locators';
 
 const ROW_LABEL = /^[^,]+, (OK|Warning|Down|Unknown|Monitor stopped)(,|$)/;
 

@@ -6,6 +6,9 @@ import {
   MINUTE_MS,
   toIsoTime,
 } from '../../desktop';
+import { getButton } from '../support/locators';
+
+export { getButton, getVisibleText } from '../support/locators';
 
 /** A down router with `dependentCount` down nodes behind it, each with a calling incident. */
 export function buildOutageFleet(dependentCount: number) {
@@ -33,15 +36,6 @@ export function buildOutageFleet(dependentCount: number) {
       }),
     ),
   };
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Screens lower in the stack stay in the page, hidden. */
-export function getVisibleText(page: Page, text: string | RegExp) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 export async function openIncidentsTab(page: Page, segment = 'Open') {

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
-export const getDialog = (page: Page) => page.getByRole('dialog').last();
+export { getButton } from '../support/locators';
 
-export const getButton = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true });
+export const getDialog = (page: Page) => page.getByRole('dialog').last();
 
 export const getDialogButton = (page: Page, name: string) =>
   getDialog(page).getByRole('button', { name, exact: true });

@@ -3,14 +3,12 @@ import { formatAppLink } from '../../../src/utils/app-links';
 import { buildNode } from '../../desktop';
 import { expect } from '../support';
 import { buildOutageFleet } from '../incidents/incident-steps';
-import { getButton } from '../tools/tool-steps';
+import { getButton, getHeading } from '../support/locators';
+
+export { getHeading } from '../support/locators';
 
 export const LONG_ABSENCE_MS = 6 * MINUTE_MS;
 export const INCIDENT_TITLE = 'harbour-gw unreachable';
-
-export function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
-}
 
 export function getSelectedTab(page, name) {
   return page.getByRole('tab', { name, selected: true });

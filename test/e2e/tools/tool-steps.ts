@@ -1,17 +1,12 @@
+import { getButton } from '../support/locators';
+
+export { getButton, getVisibleText } from '../support/locators';
+
 /** Unpaired, past the welcome screen, with local-network and location access granted. */
 export const TECHNICIAN_OPTIONS = {
   settings: { answeredPrompts: ['welcome', 'localNetwork'] },
   phone: { permissions: { location: 'granted' } },
 };
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-/** Ignores the screens that are lower in the navigation stack. */
-export function getVisibleText(page, text) {
-  return page.getByText(text, { exact: true }).filter({ visible: true });
-}
 
 export async function openNetworkCheck(page) {
   await getButton(page, 'Network Check')
