@@ -69,6 +69,11 @@ export function serveBridgeSession(
     };
   }
 
+  function dropReroutedConnections() {
+    adapters.transport.dropReroutedConnections();
+    adapters.tcp.dropReroutedConnections();
+  }
+
   function handleMessage(message: ClientMessage) {
     switch (message.type) {
       case 'openChannel':
@@ -90,14 +95,14 @@ export function serveBridgeSession(
         break;
       case 'setLocalNetworkAllowed':
         isLocalNetworkAllowed = message.isAllowed;
+        dropReroutedConnections();
         break;
     }
   }
 
   const unsubscribe = network.subscribe(() => {
     sendMessage({ type: 'network', view: network.getView() });
-    adapters.transport.dropReroutedConnections();
-    adapters.tcp.dropReroutedConnections();
+    dropReroutedConnections();
   });
 
   socket.on('message', (data: Buffer, isBinary) => {

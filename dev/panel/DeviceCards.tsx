@@ -16,22 +16,25 @@ const CLOCK_STEPS: [string, number][] = [
   ['+1 day', DAY_MS],
 ];
 
-export function PermissionsCard({ app: { state, controls } }: PhonePanelProps) {
-  /** A user changes a permission in the system settings, so the app leaves and returns. */
-  function changeInSettings(applyChange: () => void) {
-    const previousState = controls.lifecycle.getState();
-    controls.lifecycle.enterBackground();
-    applyChange();
-    controls.lifecycle.setState(previousState);
-  }
+/** A user changes a permission or the clock in the system settings, so the app leaves and returns. */
+function changeInSettings(
+  { lifecycle }: PhonePanelProps['app']['controls'],
+  applyChange: () => void,
+) {
+  const previousState = lifecycle.getState();
+  lifecycle.enterBackground();
+  applyChange();
+  lifecycle.setState(previousState);
+}
 
+export function PermissionsCard({ app: { state, controls } }: PhonePanelProps) {
   return (
     <Card title="Phone permissions">
       <Switch
         label="Local network"
         isOn={state.isLocalNetworkAllowed}
         onChange={isOn =>
-          changeInSettings(() =>
+          changeInSettings(controls, () =>
             controls.permissions.setLocalNetworkAllowed(isOn),
           )
         }
@@ -50,7 +53,7 @@ export function PermissionsCard({ app: { state, controls } }: PhonePanelProps) {
             unavailable: 'Unavailable',
           }}
           onChange={status =>
-            changeInSettings(() =>
+            changeInSettings(controls, () =>
               controls.permissions.setStatus(permission, status),
             )
           }
@@ -74,12 +77,21 @@ export function ClockCard({ app: { state, controls } }: PhonePanelProps) {
         {CLOCK_STEPS.map(([label, offsetMs]) => (
           <button
             key={label}
-            onClick={() => controls.clock.shiftWallClock(offsetMs)}
+            onClick={() =>
+              changeInSettings(controls, () =>
+                controls.clock.shiftWallClock(offsetMs),
+              )
+            }
           >
             {label}
           </button>
         ))}
-        <button disabled={!isShifted} onClick={controls.clock.resetWallClock}>
+        <button
+          disabled={!isShifted}
+          onClick={() =>
+            changeInSettings(controls, controls.clock.resetWallClock)
+          }
+        >
           Now
         </button>
       </div>
