@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../components';
-import type { TabRoutes, TabScreenProps } from '../../types';
+import type { Health, TabScreenProps } from '../../types';
 import { DesktopFrame } from '../desktop/DesktopFrame';
 import { DesktopHeader } from '../desktop/DesktopHeader';
 import { PairedTabGate } from '../desktop/PairedTabGate';
@@ -9,18 +9,20 @@ import { useTabSearch } from '../desktop/useTabSearch';
 import { FleetList } from './FleetList';
 import type { FleetView } from './useFleetRows';
 
-interface FleetTabProps {
+interface FleetTabProps extends TabScreenProps<'Fleet'> {
   hostId: string;
-  params: TabRoutes['Fleet'];
 }
 
-function FleetTab({ hostId, params }: FleetTabProps) {
+function FleetTab({ hostId, navigation, route }: FleetTabProps) {
   const { t } = useTranslation();
   const search = useTabSearch();
-  const [view, setView] = useState<FleetView>({
-    segment: params?.segment ?? 'nodes',
-    health: null,
-  });
+  const [health, setHealth] = useState<Health | null>(null);
+  const view = { segment: route.params?.segment ?? 'nodes', health };
+
+  function changeView(nextView: FleetView) {
+    navigation.setParams({ segment: nextView.segment });
+    setHealth(nextView.health);
+  }
 
   return (
     <DesktopFrame
@@ -40,16 +42,16 @@ function FleetTab({ hostId, params }: FleetTabProps) {
         hostId={hostId}
         view={view}
         search={search}
-        onChangeView={setView}
+        onChangeView={changeView}
       />
     </DesktopFrame>
   );
 }
 
-export function FleetScreen({ route }: TabScreenProps<'Fleet'>) {
+export function FleetScreen(props: TabScreenProps<'Fleet'>) {
   return (
     <PairedTabGate tab="fleet">
-      {hostId => <FleetTab hostId={hostId} params={route.params} />}
+      {hostId => <FleetTab {...props} hostId={hostId} />}
     </PairedTabGate>
   );
 }

@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField, SegmentedControl } from '../../components';
-import type { TabRoutes, TabScreenProps } from '../../types';
+import type { TabScreenProps } from '../../types';
 import { DesktopFrame } from '../desktop/DesktopFrame';
 import { DesktopHeader } from '../desktop/DesktopHeader';
 import { PairedTabGate } from '../desktop/PairedTabGate';
@@ -9,26 +8,17 @@ import { useTabSearch } from '../desktop/useTabSearch';
 import { IncidentList } from './IncidentList';
 import { MessageLog } from './MessageLog';
 
-interface IncidentsTabProps {
+interface IncidentsTabProps extends TabScreenProps<'Incidents'> {
   hostId: string;
-  params: TabRoutes['Incidents'];
 }
 
 const SEGMENTS = ['open', 'resolved', 'messages'] as const;
 
-function IncidentsTab({ hostId, params }: IncidentsTabProps) {
+function IncidentsTab({ hostId, navigation, route }: IncidentsTabProps) {
   const { t } = useTranslation();
-  const [segment, setSegment] = useState(params?.segment ?? 'open');
+  const segment = route.params?.segment ?? 'open';
   const search = useTabSearch();
   const { query, close: closeSearch } = search;
-
-  // A link also closes the search, which could otherwise hide what the link is about.
-  useEffect(() => {
-    if (params?.segment) {
-      setSegment(params.segment);
-      closeSearch();
-    }
-  }, [closeSearch, params]);
 
   return (
     <DesktopFrame
@@ -43,7 +33,7 @@ function IncidentsTab({ hostId, params }: IncidentsTabProps) {
               label: t(`incidents.segment.${value}`),
             }))}
             value={segment}
-            onChange={setSegment}
+            onChange={value => navigation.setParams({ segment: value })}
           />
           {search.isOpen && (
             <SearchField
@@ -73,10 +63,10 @@ function IncidentsTab({ hostId, params }: IncidentsTabProps) {
   );
 }
 
-export function IncidentsScreen({ route }: TabScreenProps<'Incidents'>) {
+export function IncidentsScreen(props: TabScreenProps<'Incidents'>) {
   return (
     <PairedTabGate tab="incidents">
-      {hostId => <IncidentsTab hostId={hostId} params={route.params} />}
+      {hostId => <IncidentsTab {...props} hostId={hostId} />}
     </PairedTabGate>
   );
 }

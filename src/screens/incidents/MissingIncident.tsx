@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Placeholder, ScrollBody } from '../../components';
@@ -19,12 +19,14 @@ export function MissingIncident({ hostId }: { hostId: string }) {
 
   function openMessageLog() {
     dispatch(settingsChanged({ selectedHostId: hostId }));
-    navigation.dispatch(
-      StackActions.popTo('Tabs', {
-        screen: 'Incidents',
-        params: { segment: 'messages' },
-      }),
-    );
+    navigation.reset({
+      routes: [
+        {
+          name: 'Tabs',
+          params: { screen: 'Incidents', params: { segment: 'messages' } },
+        },
+      ],
+    });
   }
 
   function renderPlaceholder() {

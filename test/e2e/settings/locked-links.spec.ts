@@ -74,6 +74,21 @@ test('the launch link is not followed again after an unlock', async ({
   await expect(getSelectedTab(page, 'More')).toBeVisible();
 });
 
+test('an unlock does not return to the segment of an earlier link', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openProtectedApp(openApp);
+  await app.phone.links.deliverUrl('lanward://messages');
+  await getSelectedTab(page, 'Message Log').waitFor();
+  await page.getByRole('tab', { name: 'Resolved' }).click();
+
+  await app.phone.lifecycle.suspendFor(LONG_ABSENCE_MS);
+  await answerPrompt(app, 'succeeded');
+
+  await expect(getSelectedTab(page, 'Resolved')).toBeVisible();
+});
+
 test('a lock discards a pairing link’s question', async ({ page, openApp }) => {
   const app = await openProtectedApp(openApp);
   await app.phone.links.deliverUrl(app.server.getPairingOffer().link);
