@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import History from 'lucide-react-native/icons/history';
@@ -12,29 +11,17 @@ import {
   selectCache,
   selectConnection,
   selectIsFresh,
-  selectNetworkSnapshot,
   selectNowMs,
 } from '../../redux';
-import type { NetworkSnapshot, PairedHost } from '../../types';
-import { isMeshUp } from '../../utils';
-
-function getOfflineReason(host: PairedHost, network: NetworkSnapshot | null) {
-  if (network?.interfaces.length === 0) {
-    return 'noNetwork';
-  }
-  return host.meshUrl && network && !isMeshUp(network.interfaces)
-    ? 'meshOff'
-    : 'desktopOff';
-}
+import type { PairedHost } from '../../types';
+import { OfflineBanner } from './OfflineBanner';
 
 /** Says why the data on screen may not be current. Renders nothing when it is. */
 export function FreshnessBanner({ host }: { host: PairedHost }) {
   const { t } = useTranslation();
   const { formatTime, formatDuration } = useFormatter();
-  const navigation = useNavigation();
   const dispatch = useStoreDispatch();
   const nowMs = useStoreSelector(selectNowMs);
-  const network = useStoreSelector(selectNetworkSnapshot);
   const failure = useStoreSelector(
     state => selectConnection(state, host.id).failure,
   );
@@ -82,18 +69,5 @@ export function FreshnessBanner({ host }: { host: PairedHost }) {
       />
     );
   }
-  const reason = getOfflineReason(host, network);
-  const connectVpn = {
-    label: t('desktop.connectVpn'),
-    onPress: () => navigation.navigate('Vpn', { connect: true }),
-  };
-  return (
-    <Banner
-      tone="warning"
-      icon={CloudOff}
-      title={lastUpdated}
-      message={t(`desktop.offlineReason.${reason}`)}
-      action={reason === 'meshOff' ? connectVpn : retry}
-    />
-  );
+  return <OfflineBanner host={host} title={lastUpdated} retryAction={retry} />;
 }

@@ -17,13 +17,10 @@ import {
   Text,
 } from '../../components';
 import type { PairingOffer, ScreenProps } from '../../types';
+import { createManualPairingSchema, parsePastedOffer } from '../../utils';
 import { LeaveDialog } from '../forms/LeaveDialog';
 import { LocalNetworkBanner } from '../tools/LocalNetworkGate';
 import { DesktopIdentity } from './DesktopIdentity';
-import {
-  createManualPairingSchema,
-  parsePastedOffer,
-} from './manual-pairing-form';
 import { describePairingFailure } from './pairing-wording';
 import { usePairing } from './usePairing';
 

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../desktop';
 import { expect, expectAccessible, test } from '../support';
+import { getHeading } from '../support/locators';
 import { checkPorts, openTool } from '../tools/tool-steps';
 import {
   expectRowNames,
@@ -18,10 +19,6 @@ async function openWithFaults(openApp, faults) {
   app.server.setFaults(faults);
   await app.refresh();
   return app;
-}
-
-function getHeading(page, name) {
-  return page.getByRole('heading', { name, exact: true });
 }
 
 test('another certificate blocks the call and offers only re-pairing', async ({
@@ -122,6 +119,22 @@ test('More has no green ring while the desktop is offline', async ({
   await app.refresh();
 
   await expect(ring).not.toHaveCSS('border-color', OK_GREEN_RGB);
+});
+
+test('denied local-network access is named, and leads to the system settings', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openFleet(openApp);
+
+  await app.phone.permissions.setLocalNetworkAllowed(false);
+  await app.phone.lifecycle.suspendFor(1000);
+
+  await expect(
+    getVisibleText(page, 'Local network access is off for Lanward.'),
+  ).toBeVisible();
+  await getButton(page, 'Open settings').click();
+  expect(await app.phone.permissions.getSettingsOpenCount()).toBe(1);
 });
 
 test('a day offline names the day', async ({ page, openApp }) => {

@@ -1,13 +1,9 @@
 import type { TFunction } from 'i18next';
 import * as v from 'valibot';
 import type { PairingOffer } from '../../types';
-import {
-  isValidPairingCode,
-  normalizeTypedText,
-  parseDesktopUrl,
-  parseHostInput,
-  parsePairingLink,
-} from '../../utils';
+import { normalizeTypedText, parseHostInput } from '../host-input';
+import { parseDesktopUrl } from './desktop-address';
+import { isValidPairingCode, parsePairingLink } from './pairing-link';
 
 /** The offer of a pairing link pasted as the address, or null. */
 export function parsePastedOffer(address: string): PairingOffer | null {
