@@ -10,6 +10,7 @@ import type {
   Tables,
 } from '../../types';
 import {
+  countAttentionByCategory,
   countNodeHealth,
   EMPTY_DESKTOP_CACHE,
   findRow,
@@ -137,9 +138,17 @@ export const selectOpenIncidentCount = createSelector(
   incidents => incidents.filter(incident => incident.state === 'open').length,
 );
 
+/** A new object for each call. */
+export const selectAttentionCounts = (state: StoreState, hostId: string) =>
+  countAttentionByCategory(
+    selectRows(state, hostId, 'attention'),
+    selectNowMs(state),
+  );
+
 export const selectNeedsAttention = (state: StoreState, hostId: string) =>
   selectDesktopBlock(state, hostId) !== null ||
   selectConnection(state, hostId).failure !== null ||
   selectAreChecksExpired(state, hostId) ||
   selectOpenIncidentCount(state, hostId) > 0 ||
+  selectAttentionCounts(state, hostId).approval !== undefined ||
   selectHealthCounts(state, hostId).down > 0;

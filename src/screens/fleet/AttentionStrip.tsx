@@ -4,23 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { shallowEqual } from 'react-redux';
 import { Banner } from '../../components';
 import { useStoreSelector } from '../../hooks';
-import { selectNowMs, selectRows } from '../../redux';
-import {
-  joinDetails,
-  ATTENTION_CATEGORIES,
-  countAttentionByCategory,
-} from '../../utils';
+import { selectAttentionCounts } from '../../redux';
+import { ATTENTION_CATEGORIES, joinDetails } from '../../utils';
 
 /** Renders nothing while no item needs attention. */
 export function AttentionStrip({ hostId }: { hostId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const counts = useStoreSelector(
-    state =>
-      countAttentionByCategory(
-        selectRows(state, hostId, 'attention'),
-        selectNowMs(state),
-      ),
+    state => selectAttentionCounts(state, hostId),
     shallowEqual,
   );
   const phrases = ATTENTION_CATEGORIES.flatMap(category => {

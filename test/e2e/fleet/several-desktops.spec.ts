@@ -1,4 +1,4 @@
-import { buildNode } from '../../desktop';
+import { buildAttentionItem, buildNode } from '../../desktop';
 import { expect, test } from '../support';
 import { getButton, getRow, openFleet } from './fleet-steps';
 
@@ -41,6 +41,17 @@ test('the header marks another desktop with a node down', async ({
     health: 'down',
     reachability: 'down',
   });
+
+  await expect(getButton(page, MARKER)).toBeVisible();
+});
+
+test('the header marks another desktop with a waiting approval', async ({
+  page,
+  openApp,
+}) => {
+  const { desktop } = await openTwoDesktops(page, openApp);
+
+  desktop.putRows('attention', [buildAttentionItem({ kind: 'approval' })]);
 
   await expect(getButton(page, MARKER)).toBeVisible();
 });
