@@ -11,6 +11,7 @@ export * from './useHostHelper';
 export * from './useLocalNetworkAccess';
 export * from './useOnSiteSummary';
 export * from './usePortScan';
+export * from './usePushScreen';
 export * from './useScan';
 export * from './useScrollReset';
 export * from './useServices';

@@ -1,9 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusRow } from '../../components';
-import { useStoreSelector } from '../../hooks';
+import { usePushScreen, useStoreSelector } from '../../hooks';
 import { selectAreChecksExpired, selectRow } from '../../redux';
 import type { FleetNode } from '../../types';
 import { joinDetails, getNodeStatus } from '../../utils';
@@ -19,7 +18,7 @@ interface NodeRowProps {
 
 function NodeRowContent({ hostId, node, showAddress }: NodeRowProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const placeName = useStoreSelector(
     state => selectRow(state, hostId, 'places', node.placeId)?.name,
   );
@@ -54,11 +53,7 @@ function NodeRowContent({ hostId, node, showAddress }: NodeRowProps) {
       subtitleIcon={muteLabel ? BellOff : undefined}
       status={t(`common.status.${status}`)}
       // `navigate` would replace the params of a Node Detail that lists this row.
-      onPress={() =>
-        navigation.dispatch(
-          StackActions.push('NodeDetail', { hostId, nodeId: node.id }),
-        )
-      }
+      onPress={() => pushScreen('NodeDetail', { hostId, nodeId: node.id })}
     />
   );
 }

@@ -1,7 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { KeyValueRow, RecordLinkRow, SummaryCard } from '../../components';
-import { useCopyText, useStoreSelector } from '../../hooks';
+import { useCopyText, usePushScreen, useStoreSelector } from '../../hooks';
 import {
   selectAreChecksExpired,
   selectConnection,
@@ -30,7 +29,7 @@ export function NodeVerdictCard({
   checks,
 }: NodeVerdictCardProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const pushScreen = usePushScreen();
   const copyText = useCopyText();
   const place = useStoreSelector(state =>
     selectRow(state, hostId, 'places', node.placeId),
@@ -78,9 +77,7 @@ export function NodeVerdictCard({
           label={t('fleet.node.place')}
           value={place.name}
           onPress={() =>
-            navigation.dispatch(
-              StackActions.push('PlaceDetail', { hostId, placeId: place.id }),
-            )
+            pushScreen('PlaceDetail', { hostId, placeId: place.id })
           }
         />
       )}

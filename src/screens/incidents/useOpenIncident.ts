@@ -1,10 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { usePushScreen } from '../../hooks';
 
-/** Pushes, because `navigate` would replace the params of a current Incident Detail. */
 export function useOpenIncident(hostId: string): (incidentId: string) => void {
-  const navigation = useNavigation();
-  return incidentId =>
-    navigation.dispatch(
-      StackActions.push('IncidentDetail', { hostId, incidentId }),
-    );
+  const pushScreen = usePushScreen();
+  return incidentId => pushScreen('IncidentDetail', { hostId, incidentId });
 }

@@ -34,6 +34,18 @@ async function muteForOneHour(page) {
 }
 
 test.describe('Node Detail', () => {
+  test('opens once for a double tap', async ({ page, openApp }) => {
+    await openFleet(openApp);
+
+    await getRow(page, 'db-2').evaluate(row => {
+      row.click();
+      row.click();
+    });
+    await getButton(page, 'Back').click();
+
+    await expect(getRow(page, 'db-10')).toBeVisible();
+  });
+
   test('dates an outage by its incident', async ({ page, openApp }) => {
     await openNode(page, openApp, 'harbour-gw');
 
