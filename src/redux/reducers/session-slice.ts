@@ -12,6 +12,8 @@ export interface ClockReading {
 interface SessionState {
   /** Nothing is written to storage, and no screen is mounted, before `ready`. */
   startup: 'loading' | 'failed' | 'ready';
+  /** Whether the last failed startup found a store without its encryption key. */
+  isStorageKeyMissing: boolean;
   hasUnsavedChanges: boolean;
   lifecycle: LifecycleState;
   /** Set until the app is active again, so that a moment of `inactive` does not restart the timeout. */
@@ -26,6 +28,7 @@ interface SessionState {
 
 const initialState: SessionState = {
   startup: 'loading',
+  isStorageKeyMissing: false,
   hasUnsavedChanges: false,
   lifecycle: 'background',
   backgroundedAtElapsedMs: null,
@@ -45,6 +48,13 @@ export const sessionSlice = createSlice({
   reducers: {
     startupChanged(state, action: PayloadAction<SessionState['startup']>) {
       state.startup = action.payload;
+    },
+    startupFailed(
+      state,
+      action: PayloadAction<{ isStorageKeyMissing: boolean }>,
+    ) {
+      state.startup = 'failed';
+      state.isStorageKeyMissing = action.payload.isStorageKeyMissing;
     },
     unsavedChangesReported(state, action: PayloadAction<boolean>) {
       state.hasUnsavedChanges = action.payload;
@@ -87,6 +97,7 @@ export const sessionSlice = createSlice({
 
 export const {
   startupChanged,
+  startupFailed,
   unsavedChangesReported,
   lifecycleChanged,
   rootUnmounted,

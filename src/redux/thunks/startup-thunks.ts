@@ -2,10 +2,11 @@ import {
   listDeviceKeyIds,
   loadDeviceKey,
   removeDeviceKey,
+  StorageKeyMissingError,
 } from '../../services';
 import { getFailure } from '../../utils';
 import { hostUnpaired, pairingLost } from '../reducers/pairings-slice';
-import { startupChanged } from '../reducers/session-slice';
+import { startupChanged, startupFailed } from '../reducers/session-slice';
 import { selectHost, selectHosts } from '../selectors/desktop-selectors';
 import { selectIsReady } from '../selectors/session-selectors';
 import type { Thunk } from '../store/store-types';
@@ -67,7 +68,8 @@ export function loadStoredState(): Thunk<Promise<void>> {
         await persistence.load();
       } catch (error) {
         eventLog.recordError('startupFailed', error);
-        dispatch(startupChanged('failed'));
+        const isStorageKeyMissing = error instanceof StorageKeyMissingError;
+        dispatch(startupFailed({ isStorageKeyMissing }));
         return;
       }
       dispatch(removeOrphanedHostData());

@@ -1,4 +1,5 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +10,19 @@ import {
   Screen,
   ScrollBody,
 } from '../../components';
-import { useActiveEffect, useStoreDispatch } from '../../hooks';
+import {
+  useActiveEffect,
+  useStoreDispatch,
+  useStoreSelector,
+} from '../../hooks';
 import { eraseStoredState, loadStoredState, type Thunk } from '../../redux';
 
 export function StorageFailureScreen() {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
+  const isKeyMissing = useStoreSelector(
+    state => state.session.isStorageKeyMissing,
+  );
   const [isConfirming, setIsConfirming] = useState(false);
   const [attempt, setAttempt] = useState<'none' | 'running' | 'failed'>('none');
 
@@ -33,27 +41,40 @@ export function StorageFailureScreen() {
     setAttempt('failed');
   }
 
+  const retryAction = {
+    label: t('common.retry'),
+    busy: attempt === 'running',
+    onPress: () => runAttempt(loadStoredState()),
+  };
+  const eraseAction = {
+    label: t(isKeyMissing ? 'desktop.pairAgain' : 'lock.storage.erase'),
+    disabled: attempt === 'running',
+    onPress: () => setIsConfirming(true),
+  };
+  const { failureMessage, ...placeholderProps } = isKeyMissing
+    ? {
+        icon: KeyRound,
+        title: t('failure.keyMissing.title'),
+        reason: t('lock.storage.keyMissing'),
+        failureMessage: t('lock.storage.keyStillMissing'),
+        action: eraseAction,
+        secondaryAction: retryAction,
+      }
+    : {
+        icon: HardDrive,
+        title: t('lock.storage.title'),
+        reason: t('lock.storage.reason'),
+        failureMessage: t('lock.storage.failedAgain'),
+        action: retryAction,
+        secondaryAction: eraseAction,
+      };
+
   return (
     <Screen>
       <ScrollBody>
-        <Placeholder
-          kind="error"
-          icon={HardDrive}
-          title={t('lock.storage.title')}
-          reason={t('lock.storage.reason')}
-          action={{
-            label: t('common.retry'),
-            busy: attempt === 'running',
-            onPress: () => runAttempt(loadStoredState()),
-          }}
-          secondaryAction={{
-            label: t('lock.storage.erase'),
-            disabled: attempt === 'running',
-            onPress: () => setIsConfirming(true),
-          }}
-        >
+        <Placeholder kind="error" {...placeholderProps}>
           {attempt === 'failed' && (
-            <ErrorText message={t('lock.storage.failedAgain')} align="center" />
+            <ErrorText message={failureMessage} align="center" />
           )}
         </Placeholder>
       </ScrollBody>

@@ -7,6 +7,15 @@ const ENCRYPTION_KEY_BYTES = 24;
 // MMKV opens a file that it cannot decrypt as an empty store, which must not pass for a new install.
 const MARKER_KEY = 'created';
 
+export class StorageKeyMissingError extends Error {
+  constructor() {
+    super(
+      `The store exists, but keychain item "${ENCRYPTION_KEY_NAME}" does not`,
+    );
+    this.name = 'StorageKeyMissingError';
+  }
+}
+
 /** Opens the app's store, or creates it on first launch. Rejects rather than replace a store. */
 export async function openEncryptedStore({
   storage,
@@ -16,9 +25,7 @@ export async function openEncryptedStore({
   if (storage.exists()) {
     const encryptionKey = await secrets.read(ENCRYPTION_KEY_NAME);
     if (encryptionKey === null) {
-      throw new Error(
-        `The store exists, but keychain item "${ENCRYPTION_KEY_NAME}" does not`,
-      );
+      throw new StorageKeyMissingError();
     }
     const store = storage.open(encryptionKey);
     if (store.read(MARKER_KEY) === null) {

@@ -65,3 +65,19 @@ test('Erase asks first, then starts as a new installation', async ({
   await expect(getButton(page, 'Pair with desktop')).toBeVisible();
   expect(await listSecretNames()).toEqual(['storage-key']);
 });
+
+test('a restore without the keychain names its cause, and leads to pairing', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openProtectedApp(openApp);
+  await app.phone.secrets.clearItems();
+  await app.restartApp();
+  await expect(getHeading(page, 'Pair this phone again')).toBeVisible();
+  await expect(page.getByText('after restoring a backup')).toBeVisible();
+
+  await getButton(page, 'Pair again').click();
+  await getButton(page, 'Erase').click();
+
+  await expect(getButton(page, 'Pair with desktop')).toBeVisible();
+});
