@@ -9,14 +9,14 @@ export function VpnProblemBanner({ problem }: { problem: VpnProblem }) {
   const { platform } = usePhone();
   const key =
     problem === 'shortcutFailed'
-      ? problem
-      : (`${platform}.${problem}` as const);
+      ? 'vpn.shortcutFailed'
+      : (`vpn.${platform}.${problem}` as const);
   return (
     <Banner
       tone="warning"
       icon={ShieldAlert}
-      title={t(`vpn.${key}.title`)}
-      message={t(`vpn.${key}.advice`)}
+      title={t(`${key}.title`)}
+      message={t(`${key}.advice`)}
     />
   );
 }

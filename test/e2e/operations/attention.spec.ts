@@ -28,7 +28,7 @@ test('the tiles follow the desktop', async ({ page }) => {
   await expect(
     getButton(page, 'Needs Attention, Nothing waiting'),
   ).toBeVisible();
-  await expect(getButton(page, 'Power, 1 switched off')).toBeVisible();
+  await expect(getButton(page, 'Power, 1 turned off')).toBeVisible();
 });
 
 for (const [verb, result, approve] of [

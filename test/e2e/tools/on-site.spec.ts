@@ -164,7 +164,7 @@ test.describe('a match by subnet only, on another Wi-Fi', () => {
   });
 
   test('is dismissed by "I\'m not here"', async ({ page }) => {
-    await getButton(page, "I'm not here").click();
+    await getButton(page, 'I’m not here').click();
 
     await expect(
       page.getByRole('heading', { name: 'Not at a known site' }),
@@ -172,7 +172,7 @@ test.describe('a match by subnet only, on another Wi-Fi', () => {
   });
 
   test('is confirmed by "I\'m here"', async ({ page }) => {
-    await getButton(page, "I'm here").click();
+    await getButton(page, 'I’m here').click();
 
     await expect(getVisibleText(page, DISAGREEMENT)).toBeVisible();
   });

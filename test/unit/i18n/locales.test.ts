@@ -1,5 +1,9 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import * as en from '../../../src/i18n/locales/en';
 import * as es from '../../../src/i18n/locales/es';
+
+const SOURCE_DIRECTORY = join(__dirname, '../../../src');
 
 function flattenEntries(value, path = []) {
   return typeof value === 'string'
@@ -50,4 +54,26 @@ describe.each([
       flattenEntries(locale).filter(([, text]) => text.trim() === ''),
     ).toEqual([]);
   });
+});
+
+/** One pattern for each quoted key in the source. A `${...}` in a key matches one segment. */
+function listKeyPatterns() {
+  const sourceText = readdirSync(SOURCE_DIRECTORY, { recursive: true })
+    .filter(fileName => /\.tsx?$/.test(fileName))
+    .map(fileName => readFileSync(join(SOURCE_DIRECTORY, fileName), 'utf8'))
+    .join('\n');
+  return [...sourceText.matchAll(/['`]((\w+)\.(?:[\w.]|\$\{[^}]+\})+)['`]/g)]
+    .filter(([, , area]) => area in en)
+    .map(
+      ([, key]) =>
+        new RegExp(`^${key.replace(/\$\{[^}]+\}/g, '[^.]+')}($|[._])`),
+    );
+}
+
+test('the source uses every key', () => {
+  const keyPatterns = listKeyPatterns();
+
+  expect(
+    listKeys(en).filter(key => !keyPatterns.some(pattern => pattern.test(key))),
+  ).toEqual([]);
 });
