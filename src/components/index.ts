@@ -38,6 +38,7 @@ export * from './inputs/Switch';
 export * from './inputs/TerminalInput';
 export * from './inputs/TerminalKeyRow';
 export * from './inputs/TextField';
+export * from './layout/BannerArea';
 export * from './layout/Column';
 export * from './layout/Concealable';
 export * from './layout/Divider';

@@ -15,3 +15,4 @@ export {
   typeScale,
   type TextVariant,
 } from './typography';
+export { useIsLargeText } from './useIsLargeText';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../themes';
+import { spacing, useIsLargeText } from '../../themes';
 import { Badge, type BadgeProps } from '../badges/Badge';
 import { Caption } from '../texts/Caption';
 import { Text } from '../texts/Text';
@@ -18,10 +18,11 @@ export function CardHeading({
   badge,
   trailing,
 }: CardHeadingProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.heading}>
       <View style={styles.titleLine}>
-        <View style={styles.title}>
+        <View style={isLargeText ? styles.wideTitle : styles.title}>
           <Text variant="title" role="heading">
             {title}
           </Text>
@@ -44,4 +45,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   title: { flexBasis: '50%', flexGrow: 1 },
+  // The badge wraps before the title does.
+  wideTitle: { flexGrow: 1, flexShrink: 1 },
 });

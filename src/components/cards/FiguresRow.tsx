@@ -3,10 +3,12 @@ import { View } from 'react-native';
 import {
   createThemedStyles,
   radii,
+  useIsLargeText,
   useTheme,
   type StatusTone,
 } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
+import { Column } from '../layout/Column';
 import { Divider } from '../layout/Divider';
 import { Caption } from '../texts/Caption';
 import { Text } from '../texts/Text';
@@ -25,14 +27,31 @@ interface FiguresRowProps {
   compact?: boolean;
 }
 
+/** With large text, four figures form two rows of two. */
 export function FiguresRow({ figures, compact }: FiguresRowProps) {
+  const isLargeText = useIsLargeText();
+  return isLargeText && figures.length === 4 ? (
+    <Column gap="sm">
+      <FigureLine figures={figures.slice(0, 2)} compact={compact} />
+      <FigureLine figures={figures.slice(2)} compact={compact} />
+    </Column>
+  ) : (
+    <FigureLine figures={figures} compact={compact} />
+  );
+}
+
+function FigureLine({ figures, compact }: FiguresRowProps) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       {figures.map((figure, index) => (
         <Fragment key={figure.label}>
           {index > 0 && <Divider vertical />}
-          <FigureCell {...figure} compact={compact} />
+          <FigureCell
+            {...figure}
+            compact={compact}
+            isHalfWidth={figures.length === 2}
+          />
         </Fragment>
       ))}
     </View>
@@ -46,8 +65,10 @@ function FigureCell({
   onPress,
   isSelected = false,
   compact,
-}: Figure & { compact?: boolean }) {
+  isHalfWidth,
+}: Figure & { compact?: boolean; isHalfWidth: boolean }) {
   const styles = useStyles();
+  const cellStyle = [styles.cell, isHalfWidth && styles.halfWidth];
   const { text, tint } = useTheme().status[tone ?? 'unknown'];
   const content = (
     <View style={styles.content}>
@@ -70,14 +91,14 @@ function FigureCell({
       aria-checked={isSelected}
       onPress={onPress}
       style={[
-        styles.cell,
+        cellStyle,
         isSelected && { backgroundColor: tint, borderColor: text },
       ]}
     >
       {content}
     </Touchable>
   ) : (
-    <View accessible style={styles.cell}>
+    <View accessible style={cellStyle}>
       {content}
     </View>
   );
@@ -93,5 +114,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexGrow: 1,
     flexShrink: 1,
   },
+  halfWidth: { flexBasis: 0 },
   content: { minWidth: 52 },
 }));

@@ -4,6 +4,7 @@ import {
   createThemedStyles,
   radii,
   spacing,
+  useIsLargeText,
   useTheme,
   type StatusTone,
 } from '../../themes';
@@ -12,9 +13,14 @@ import { Surface, type OptionalPressProps } from '../layout/Surface';
 import { Caption } from '../texts/Caption';
 import { Text } from '../texts/Text';
 
+interface LeadFigureProps {
+  value: string;
+  caption?: string;
+}
+
 type StatusCardProps = OptionalPressProps & {
   tone: StatusTone;
-  lead?: { value: string; caption?: string };
+  lead?: LeadFigureProps;
   /** Buttons. They sit outside the pressable area, where screen readers can reach them. */
   footer?: ReactNode;
   children: ReactNode;
@@ -34,22 +40,28 @@ export function StatusCard({
       <View style={[styles.bar, { backgroundColor }]} />
       <View style={styles.panel}>
         <Surface {...pressProps} style={styles.main}>
-          {lead && (
-            <>
-              <View style={styles.lead}>
-                <Text variant="figure" align="center">
-                  {lead.value}
-                </Text>
-                <Caption align="center">{lead.caption}</Caption>
-              </View>
-              <Divider vertical />
-            </>
-          )}
+          {lead && <LeadFigure {...lead} />}
           <View style={styles.content}>{children}</View>
         </Surface>
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </View>
+  );
+}
+
+function LeadFigure({ value, caption }: LeadFigureProps) {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <>
+      <View style={isLargeText ? styles.leadLine : styles.lead}>
+        <Text variant="figure" align="center">
+          {value}
+        </Text>
+        <Caption align="center">{caption}</Caption>
+      </View>
+      {!isLargeText && <Divider vertical />}
+    </>
   );
 }
 
@@ -73,12 +85,19 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   main: {
     alignItems: 'center',
+    columnGap: spacing.md,
     flexDirection: 'row',
-    gap: spacing.md,
+    flexWrap: 'wrap',
     paddingHorizontal: CARD_PADDING,
     paddingVertical: 11,
   },
   lead: { maxWidth: '40%', minWidth: 76 },
+  leadLine: {
+    alignItems: 'baseline',
+    flexDirection: 'row',
+    gap: spacing.md,
+    width: '100%',
+  },
   content: { flex: 1, gap: spacing.xs },
   footer: {
     gap: spacing.md,

@@ -111,7 +111,7 @@ export function TerminalKeyRow(props: TerminalKeyRowProps) {
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
-      <View style={width > height ? styles.row : styles.content}>
+      <View role="toolbar" style={width > height ? styles.row : styles.content}>
         {KEY_ROWS.map((keys, rowIndex) => (
           <View key={rowIndex} style={styles.row}>
             {keys.map(key => (

@@ -3,11 +3,14 @@ import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '../../themes';
+import { BannerArea } from './BannerArea';
 import { BottomInsetContext, CONTENT_COLUMN_STYLE } from './body-layout';
 
 interface ScreenFrameProps {
   header?: ReactNode;
-  /** Pinned under the header: banners, segments, a search field. */
+  /** Pinned under the header. */
+  banners?: ReactNode;
+  /** Pinned under the banners: segments, a search field. */
   toolbar?: ReactNode;
   /** Pinned at the bottom, under the keyboard. A form's button belongs in its `FormBody`. */
   footer?: ReactNode;
@@ -19,6 +22,7 @@ const TAB_BAR_CLEARANCE = sizes.tabBar + sizes.tabDisc / 2;
 
 export function Screen({
   header,
+  banners,
   toolbar,
   footer,
   children,
@@ -40,13 +44,8 @@ export function Screen({
       ]}
     >
       {header}
-      {toolbar ? (
-        <View style={[styles.bar, styles.toolbar]}>
-          {/* The gap after this view is the top padding, so a toolbar that renders nothing has no height. */}
-          <View />
-          {toolbar}
-        </View>
-      ) : null}
+      {banners ? <BannerArea>{banners}</BannerArea> : null}
+      {toolbar ? <View style={styles.bar}>{toolbar}</View> : null}
       <BottomInsetContext value={footer ? 0 : bottomInset}>
         {children}
       </BottomInsetContext>
@@ -62,5 +61,4 @@ export function Screen({
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.page, flex: 1 },
   bar: { ...CONTENT_COLUMN_STYLE, gap: spacing.md, paddingTop: spacing.md },
-  toolbar: { paddingTop: 0 },
 }));

@@ -26,7 +26,7 @@ export function SettingsRow({
       <RowLabel {...labelProps} />
       {value ? (
         <View style={styles.value}>
-          <Text tone={valueTone ?? 'secondary'} align="right" numberOfLines={2}>
+          <Text tone={valueTone ?? 'secondary'} align="right" numberOfLines={3}>
             {value}
           </Text>
         </View>

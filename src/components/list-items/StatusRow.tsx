@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type StatusTone } from '../../themes';
+import { spacing, useIsLargeText, type StatusTone } from '../../themes';
 import { Badge } from '../badges/Badge';
 import { HealthDot } from '../badges/HealthDot';
 import { StatusCard } from '../cards/StatusCard';
@@ -32,6 +32,7 @@ export function StatusRow({
   subtitleIcon,
   onPress,
 }: StatusRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <StatusCard
       tone={tone}
@@ -41,7 +42,7 @@ export function StatusRow({
       <Row>
         <HealthDot tone={tone} />
         <View style={styles.content}>
-          <View style={styles.texts}>
+          <View style={isLargeText ? styles.wideTexts : styles.texts}>
             <Text variant="row" numberOfLines={2}>
               {title}
             </Text>
@@ -69,4 +70,5 @@ const styles = StyleSheet.create({
   },
   // A badge that needs more than half of the row wraps under the texts.
   texts: { flexBasis: '50%', flexGrow: 1 },
+  wideTexts: { width: '100%' },
 });

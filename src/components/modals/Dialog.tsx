@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardEvents } from 'react-native-keyboard-controller';
 import Animated, {
   interpolate,
@@ -40,6 +40,9 @@ interface DialogProps {
   children?: ReactNode;
 }
 
+// On a shorter screen, or with larger text, the icon would push the buttons out of view.
+const MIN_HEIGHT_FOR_ICON = 660;
+
 /** Closes without an animation, so that a second tap cannot reach a fading confirm button. */
 export function Dialog({ visible, ...contentProps }: DialogProps) {
   return visible ? <DialogContent {...contentProps} /> : null;
@@ -59,6 +62,7 @@ function DialogContent({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { fontScale, height, width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
   const progress = useEasedValue(1, 0);
   const zoomStyle = useAnimatedStyle(() => ({
@@ -92,14 +96,16 @@ function DialogContent({
           { marginBottom: insets.bottom, marginTop: insets.top },
         ]}
       >
-        <Animated.View style={[styles.dialog, zoomStyle]}>
+        <Animated.View
+          style={[styles.dialog, width > height && styles.landscape, zoomStyle]}
+        >
           <ScrollView
             {...SCROLL_VIEW_PROPS}
             ref={scrollRef}
             {...FIT_CONTENT_PROPS}
             contentContainerStyle={styles.content}
           >
-            {icon && (
+            {icon && height >= MIN_HEIGHT_FOR_ICON * fontScale && (
               <Row justify="center">
                 <IconDisc icon={icon} tone={tone} variant="dialog" />
               </Row>
@@ -154,6 +160,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     width: '100%',
   },
+  landscape: { maxWidth: 520 },
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,

@@ -1,7 +1,5 @@
-import type { ReactNode } from 'react';
-import { List } from '../layout/List';
+import { Column } from '../layout/Column';
 import { OptionRow, type OptionRowProps } from '../list-items/OptionRow';
-import { SettingsRow } from '../list-items/SettingsRow';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface SheetOption<Value> extends Omit<
@@ -16,46 +14,35 @@ interface OptionSheetProps<Value> extends Omit<
   'children' | 'scrollable'
 > {
   options: readonly SheetOption<Value>[];
-  /** The selected option, or null for none. When omitted, the options are a menu of buttons. */
-  value?: NoInfer<Value> | null;
+  value: NoInfer<Value>;
   /** Called after `onClose`. */
   onSelect: (value: NoInfer<Value>) => void;
-  footer?: ReactNode;
 }
 
-export function OptionSheet<Value extends string | number>({
+/** For a short list. It uses no `List`, which would lose its scroll view inside another `List`. */
+export function OptionSheet<Value extends string>({
   options,
   value: selectedValue,
   onSelect,
-  footer,
   ...sheetProps
 }: OptionSheetProps<Value>) {
-  function renderOption({ value, ...rowProps }: SheetOption<Value>) {
-    function selectOption() {
-      sheetProps.onClose();
-      onSelect(value);
-    }
-    return selectedValue === undefined ? (
-      <SettingsRow {...rowProps} onPress={selectOption} />
-    ) : (
-      <OptionRow
-        {...rowProps}
-        isSelected={value === selectedValue}
-        onPress={selectOption}
-      />
-    );
+  function selectOption(value: Value) {
+    sheetProps.onClose();
+    onSelect(value);
   }
 
   return (
-    <Sheet {...sheetProps} scrollable={false}>
-      <List
-        dense
-        fitContent
-        data={options}
-        keyExtractor={option => String(option.value)}
-        renderItem={({ item }) => renderOption(item)}
-        footer={footer}
-      />
+    <Sheet {...sheetProps}>
+      <Column gap="none">
+        {options.map(({ value, ...rowProps }) => (
+          <OptionRow
+            key={value}
+            {...rowProps}
+            isSelected={value === selectedValue}
+            onPress={() => selectOption(value)}
+          />
+        ))}
+      </Column>
     </Sheet>
   );
 }

@@ -23,7 +23,7 @@ interface TabBarProps {
   disc: { label: string; icon: LucideIcon; onPress: () => void };
 }
 
-/** Floats over the screens, which show through its scoop. `Screen` keeps content clear of it. */
+/** Floats over the screens, which scroll under its disc. `Screen` keeps content clear of it. */
 export function TabBar({ tabs, disc }: TabBarProps) {
   const styles = useStyles();
   const { colors } = useTheme();
@@ -35,7 +35,7 @@ export function TabBar({ tabs, disc }: TabBarProps) {
 
   return (
     <View style={styles.container}>
-      <View style={{ height }}>
+      <View style={{ backgroundColor: colors.page, height }}>
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <Svg width={width} height={height}>
             <Path d={`${edgePath}V${height}H0Z`} fill={colors.tabBar} />

@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { sizes, spacing, type StatusTone } from '../../themes';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { BrandMark } from '../graphics/BrandMark';
@@ -35,6 +35,9 @@ const DEFAULT_PICTURES = {
   blocked: { icon: Lock, tone: 'warning' },
 } as const;
 
+// In landscape, or with large text, an icon would push the buttons out of view.
+const MIN_HEIGHT_FOR_ICON = 500;
+
 /** Centers itself in a `ScrollBody`, or in the `empty` slot of a `List`. */
 export function Placeholder({
   title,
@@ -44,11 +47,17 @@ export function Placeholder({
   children,
   ...pictureProps
 }: PlaceholderProps) {
+  const { fontScale, height } = useWindowDimensions();
+  const isPictureShown =
+    !(pictureProps.kind in DEFAULT_PICTURES) ||
+    height >= MIN_HEIGHT_FOR_ICON * fontScale;
   return (
     <View style={styles.placeholder}>
-      <Row justify="center">
-        <Picture {...pictureProps} />
-      </Row>
+      {isPictureShown && (
+        <Row justify="center">
+          <Picture {...pictureProps} />
+        </Row>
+      )}
       <Column gap="sm">
         <Text
           variant={pictureProps.kind === 'brand' ? 'display' : 'title'}

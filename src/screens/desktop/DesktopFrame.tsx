@@ -49,7 +49,7 @@ export function DesktopFrame({
   }
   if (!canShowData) {
     return (
-      <Screen header={header} toolbar={<CommandNotice />}>
+      <Screen header={header} banners={<CommandNotice />}>
         <ScrollBody centered>
           <DesktopPlaceholder host={host} />
         </ScrollBody>
@@ -60,12 +60,12 @@ export function DesktopFrame({
     <Screen
       header={header}
       footer={footer}
-      toolbar={
+      toolbar={toolbar}
+      banners={
         <>
-          <UnsavedChangesBanner />
           <CommandNotice />
           <FreshnessBanner host={host} />
-          {toolbar}
+          <UnsavedChangesBanner />
         </>
       }
     >

@@ -44,6 +44,7 @@ export function FleetList({
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const counts = useStoreSelector(state => selectHealthCounts(state, hostId));
+  const hasNodes = Object.values(counts).some(count => count > 0);
   const rows = useFleetRows(hostId, view, search.query);
   const { segment, health } = view;
   const listRef = useScrollReset<FleetRow>(search.query.foldedText);
@@ -65,7 +66,7 @@ export function FleetList({
   // A search leaves the space above the keyboard to its results, and to any filter that narrows them.
   const header = (
     <>
-      {(!search.isOpen || health !== null) && (
+      {hasNodes && (!search.isOpen || health !== null) && (
         <SummaryCard>
           <HealthFigures
             counts={counts}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PlugZap from 'lucide-react-native/icons/plug-zap';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -64,7 +65,7 @@ export function OperationsTiles({ hostId }: { hostId: string }) {
   return (
     <TileGrid>
       <Tile
-        icon={TriangleAlert}
+        icon={waitingCount > 0 ? TriangleAlert : Check}
         tone={waitingCount > 0 ? 'warning' : 'ok'}
         label={t('operations.attention.title')}
         caption={

@@ -142,7 +142,7 @@ function HelperSession({ host }: { host: SavedShellHost }) {
           }
         />
       }
-      toolbar={
+      banners={
         hostHelper.progress && (
           <HostActionBanner
             {...hostHelper.progress}

@@ -28,16 +28,18 @@ function PortResultRow({ port, state, latencyMs }: PortRow) {
   const { formatLatency } = useFormatter();
   return (
     <View accessible role="listitem" style={styles.row}>
-      <View style={styles.port}>
-        <Text variant="body" font="mono">
-          {port}
-        </Text>
-      </View>
-      <View style={styles.details}>
+      <View style={styles.service}>
+        <View style={styles.port}>
+          <Text variant="body" font="mono">
+            {port}
+          </Text>
+        </View>
         <Text variant="body">{PORT_SERVICE_NAMES[port]}</Text>
-        <Caption>{latencyMs !== null && formatLatency(latencyMs)}</Caption>
       </View>
-      <Badge label={t(`portCheck.state.${state}`)} tone={PORT_TONES[state]} />
+      <View style={styles.result}>
+        <Caption>{latencyMs !== null && formatLatency(latencyMs)}</Caption>
+        <Badge label={t(`portCheck.state.${state}`)} tone={PORT_TONES[state]} />
+      </View>
     </View>
   );
 }
@@ -91,15 +93,21 @@ export function PortResults({
 
 const styles = StyleSheet.create({
   list: { gap: spacing.md },
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  // The result wraps under a service that leaves it no room.
+  row: { columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
+  service: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: spacing.sm,
+  },
   // Five digits.
   port: { minWidth: 46 },
-  details: {
+  result: {
     alignItems: 'center',
-    columnGap: spacing.sm,
-    flex: 1,
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    flexGrow: 1,
+    gap: spacing.sm,
+    justifyContent: 'flex-end',
   },
 });

@@ -97,7 +97,7 @@ export function ScanDetailScreen({
           onBack={navigation.goBack}
         />
       }
-      toolbar={
+      banners={
         <Banner
           tone="unknown"
           icon={History}

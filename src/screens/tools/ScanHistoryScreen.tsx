@@ -53,7 +53,7 @@ export function ScanHistoryScreen({ navigation }: ScreenProps<'ScanHistory'>) {
           action={hasResults ? clearAction : undefined}
         />
       }
-      toolbar={<UnsavedChangesBanner />}
+      banners={<UnsavedChangesBanner />}
     >
       <List
         dense

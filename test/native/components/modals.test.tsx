@@ -6,20 +6,27 @@ import {
 } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Modal, Platform, ScrollView } from 'react-native';
-import { Dialog, OptionSheet } from '../../../src/components';
+import { Dialog, List, SettingsRow, Sheet } from '../../../src/components';
 import { describePlatform } from '../support/describe-platform';
 
 function MuteFlow() {
   const [step, setStep] = useState('sheet');
   return (
     <>
-      <OptionSheet
+      <Sheet
         visible={step === 'sheet'}
         title="Mute for"
-        options={[{ value: 60, label: '1 hour' }]}
+        scrollable={false}
         onClose={() => setStep('closed')}
-        onSelect={() => setStep('dialog')}
-      />
+      >
+        <List
+          data={['1 hour']}
+          keyExtractor={label => label}
+          renderItem={({ item }) => (
+            <SettingsRow label={item} onPress={() => setStep('dialog')} />
+          )}
+        />
+      </Sheet>
       <Dialog
         visible={step === 'dialog'}
         title="Mute mill-nas?"
