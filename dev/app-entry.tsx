@@ -4,6 +4,7 @@ import App from '../App';
 import { name as appName } from '../app.json';
 import { createRuntime } from '../src/redux';
 import { createBrowserPhone } from './browser-phone/browser-phone';
+import { emulateFontScale } from './browser-phone/font-scale';
 import { NotificationBanner } from './browser-phone/NotificationBanner';
 import { forwardTerminalKeys } from './browser-phone/terminal-keys';
 import { createLocalPushChannel } from './local-push-channel';
@@ -24,6 +25,7 @@ async function launchApp() {
   forwardTerminalKeys(runtime.services.i18n);
   const previewApp = createPreviewApp(browserPhone, runtime);
 
+  emulateFontScale();
   AppRegistry.registerComponent(appName, () => App);
   AppRegistry.runApplication(appName, {
     rootTag: document.getElementById('root'),

@@ -31,6 +31,10 @@ textarea {
 /* A page cannot set env(safe-area-inset-*), so this supplies the padding that reads it. */
 [style*='safe-area-inset-top'] {
   padding: 44px 0 34px !important;
+
+  @media (orientation: landscape) and (max-height: 500px) {
+    padding: 0 44px 21px !important;
+  }
 }
 
 .camera,

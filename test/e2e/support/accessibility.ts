@@ -1,13 +1,21 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-/** Fails when axe finds a serious or critical violation on `page`. */
-export async function expectAccessible(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const descriptions = violations
+/** Describes each serious or critical violation that axe finds on `page`. */
+export async function listSeriousViolations(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
     );
-  expect(descriptions, 'serious accessibility violations').toEqual([]);
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(
+    await listSeriousViolations(page),
+    'serious accessibility violations',
+  ).toEqual([]);
 }

@@ -1,3 +1,3 @@
 export { expect } from '@playwright/test';
-export { expectAccessible } from './accessibility';
+export { expectAccessible, listSeriousViolations } from './accessibility';
 export { test } from './fixtures';
