@@ -37,11 +37,13 @@ async function openFixture() {
 
 /** Decodes the 1.0 format without the app's own reader. */
 function parseFixtureSlice(key) {
-  return JSON.parse(fixture.storage[key], (name, value) =>
+  const slice = JSON.parse(fixture.storage[key], (name, value) =>
     name === 'rows'
       ? value.flatMap(id => JSON.parse(fixture.storage[`${key}/${id}`]))
       : value,
   );
+  delete slice._persist;
+  return slice;
 }
 
 function listFieldPaths(value, prefix = '') {
@@ -72,7 +74,7 @@ describe('the fixture', () => {
 
   test.each(sliceKeys)('has no default value in "%s"', async key => {
     const initialSlice = (await startTestApp()).getState()[key];
-    const { _persist, ...fields } = parseFixtureSlice(key);
+    const fields = parseFixtureSlice(key);
 
     for (const [name, value] of Object.entries(fields)) {
       expect({ [name]: value }).not.toEqual({ [name]: initialSlice[name] });
@@ -90,7 +92,7 @@ describe('a phone upgraded from 1.0', () => {
   });
 
   test.each(sliceKeys)('keeps all of "%s"', async key => {
-    const { _persist, ...fields } = parseFixtureSlice(key);
+    const fields = parseFixtureSlice(key);
 
     expect((await openFixture()).getState()[key]).toMatchObject(fields);
   });
