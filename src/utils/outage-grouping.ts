@@ -1,5 +1,5 @@
 import type { FleetNode, Incident } from '../types';
-import { groupByKey } from './arrays';
+import { groupByKey, hasSameItems } from './arrays';
 import { sortByUrgency } from './incidents/incident-order';
 import { getNodeStatus } from './node-status';
 import { findRow } from './row-index';
@@ -100,4 +100,26 @@ export function groupIncidents(
       ? { kind: 'outage', root, incidents: members }
       : { kind: 'single', incident };
   });
+}
+
+function isSameGroup(left: IncidentGroup, right: IncidentGroup): boolean {
+  if (left.kind === 'single') {
+    return right.kind === 'single' && left.incident === right.incident;
+  }
+  return (
+    right.kind === 'outage' &&
+    left.root === right.root &&
+    hasSameItems(left.incidents, right.incidents)
+  );
+}
+
+/** Compares the incidents and roots of the groups by identity. */
+export function hasSameIncidentGroups(
+  left: readonly IncidentGroup[],
+  right: readonly IncidentGroup[],
+): boolean {
+  return (
+    left.length === right.length &&
+    left.every((group, index) => isSameGroup(group, right[index]!))
+  );
 }

@@ -23,6 +23,8 @@ interface ListProps<Item>
   empty?: ReactNode;
   /** Removes the gap between rows, for rows that are not cards. */
   dense?: boolean;
+  /** Renders fewer rows at a time, for cards about twice the height of a status row. */
+  tallRows?: boolean;
   /** Takes only the height of its rows, as it must inside a `Sheet`. */
   fitContent?: boolean;
   ref?: Ref<FlatList<Item>>;
@@ -30,6 +32,7 @@ interface ListProps<Item>
 
 // Twelve status rows fill the tallest phone.
 const ROWS_PER_BATCH = 12;
+const TALL_ROWS_PER_BATCH = ROWS_PER_BATCH / 2;
 // Two screens each side of the visible one; the default mounts ten each side.
 const WINDOW_SIZE = 5;
 
@@ -38,12 +41,14 @@ export function List<Item>({
   footer,
   empty,
   dense,
+  tallRows,
   fitContent,
   onRefresh,
   ...listProps
 }: ListProps<Item>) {
   const bodyStyle = useBodyStyle();
   const refreshControl = useRefreshControl(onRefresh);
+  const batchSize = tallRows ? TALL_ROWS_PER_BATCH : ROWS_PER_BATCH;
   return (
     <FlatList
       {...SCROLL_VIEW_PROPS}
@@ -52,8 +57,8 @@ export function List<Item>({
       contentContainerStyle={bodyStyle}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
-      initialNumToRender={ROWS_PER_BATCH}
-      maxToRenderPerBatch={ROWS_PER_BATCH}
+      initialNumToRender={batchSize}
+      maxToRenderPerBatch={batchSize}
       windowSize={WINDOW_SIZE}
       ItemSeparatorComponent={dense ? undefined : RowGap}
       ListHeaderComponent={

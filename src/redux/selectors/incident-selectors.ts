@@ -4,8 +4,10 @@ import { MAX_STORED_MESSAGES } from '../../constants';
 import type { CommandRecord } from '../../types';
 import {
   groupIncidents,
+  hasSameIncidentGroups,
   isEveryNodeDown,
   sortIncidentsByRecency,
+  summarizeOutage,
   type IncidentGroup,
   type Outage,
 } from '../../utils';
@@ -16,6 +18,7 @@ import {
   selectNodes,
   selectPlaceSummaries,
   selectRow,
+  selectRows,
 } from './desktop-selectors';
 import { selectNowMs } from './session-selectors';
 
@@ -32,9 +35,11 @@ export const selectTodayStartMs = createSelector(
   { memoize: lruMemoize },
 );
 
+/** The same array while only nodes outside its groups change. */
 export const selectUnresolvedGroups = createSelector(
   [selectIncidents, selectNodes],
   groupIncidents,
+  { memoizeOptions: { resultEqualityCheck: hasSameIncidentGroups } },
 );
 
 /** Last resolved first. */
@@ -55,6 +60,15 @@ export const selectIncidentOutage = createSelector(
         group.kind === 'outage' &&
         group.incidents.some(({ id }) => id === incidentId),
     ),
+);
+
+export const selectOutageSummary = createSelector(
+  [
+    (_state: StoreState, _hostId: string, outage: Outage) => outage,
+    selectNodes,
+    (state: StoreState, hostId: string) => selectRows(state, hostId, 'power'),
+  ],
+  summarizeOutage,
 );
 
 export function selectIsPlaceDown(

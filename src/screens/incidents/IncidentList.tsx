@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { List, Placeholder } from '../../components';
 import {
@@ -42,6 +42,8 @@ const GROUP_SELECTORS = {
   resolved: selectResolvedGroups,
 };
 
+const NO_ROWS: readonly never[] = [];
+
 function getItemKey(item: IncidentListItem): string {
   return `${item.kind}:${item.kind === 'outage' ? item.root.id : item.incident.id}`;
 }
@@ -67,7 +69,7 @@ function NoIncidentsPlaceholder({
   );
 }
 
-export function IncidentList({
+function IncidentListContent({
   hostId,
   segment,
   query,
@@ -79,8 +81,14 @@ export function IncidentList({
   const groups = useStoreSelector(state =>
     GROUP_SELECTORS[segment](state, hostId),
   );
-  const nodes = useStoreSelector(state => selectNodes(state, hostId));
-  const places = useStoreSelector(state => selectPlaces(state, hostId));
+  // Nodes and places change with most live frames, and only a search reads them.
+  const isSearching = query.foldedText !== '';
+  const nodes = useStoreSelector(state =>
+    isSearching ? selectNodes(state, hostId) : NO_ROWS,
+  );
+  const places = useStoreSelector(state =>
+    isSearching ? selectPlaces(state, hostId) : NO_ROWS,
+  );
   const canAcknowledge = useStoreSelector(state =>
     selectHasPermission(state, hostId, 'incidents'),
   );
@@ -116,6 +124,7 @@ export function IncidentList({
 
   return (
     <List
+      tallRows
       ref={listRef}
       data={items}
       keyExtractor={getItemKey}
@@ -131,3 +140,5 @@ export function IncidentList({
     />
   );
 }
+
+export const IncidentList = memo(IncidentListContent);

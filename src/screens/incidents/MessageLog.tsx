@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Caption, Column, List, Placeholder } from '../../components';
 import { MESSAGE_BATCH_SIZE } from '../../constants';
@@ -40,7 +40,7 @@ function useMessageMatches(
   };
 }
 
-export function MessageLog({ hostId, query, onClearSearch }: MessageLogProps) {
+function MessageLogContent({ hostId, query, onClearSearch }: MessageLogProps) {
   const { t } = useTranslation();
   const dispatch = useStoreDispatch();
   const listRef = useScrollReset<AlertMessage>(query.foldedText);
@@ -112,3 +112,5 @@ export function MessageLog({ hostId, query, onClearSearch }: MessageLogProps) {
     />
   );
 }
+
+export const MessageLog = memo(MessageLogContent);

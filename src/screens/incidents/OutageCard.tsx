@@ -1,7 +1,8 @@
 import Network from 'lucide-react-native/icons/network';
 import ZapOff from 'lucide-react-native/icons/zap-off';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallowEqual } from 'react-redux';
 import {
   CardHeading,
   Column,
@@ -14,16 +15,10 @@ import { useStoreSelector, useTimeLabel } from '../../hooks';
 import {
   selectAreChecksExpired,
   selectIsPlaceDown,
-  selectNodes,
-  selectRows,
+  selectOutageSummary,
   selectTodayStartMs,
 } from '../../redux';
-import {
-  joinDetails,
-  summarizeOutage,
-  type Outage,
-  type OutageCause,
-} from '../../utils';
+import { joinDetails, type Outage, type OutageCause } from '../../utils';
 import { AcknowledgementLine } from './AcknowledgementLine';
 import {
   describeOutageAcknowledgement,
@@ -52,19 +47,18 @@ export function OutageCard({
   const todayStartMs = useStoreSelector(selectTodayStartMs);
   const { root, incidents } = outage;
   const { place } = useNodeAndPlace(hostId, root.id);
-  const nodes = useStoreSelector(state => selectNodes(state, hostId));
-  const powerTargets = useStoreSelector(state =>
-    selectRows(state, hostId, 'power'),
-  );
   const areChecksExpired = useStoreSelector(state =>
     selectAreChecksExpired(state, hostId),
   );
   const isPlaceDown = useStoreSelector(state =>
     selectIsPlaceDown(state, hostId, root.placeId),
   );
-  const { leadIncident, severity, cause } = useMemo(
-    () => summarizeOutage(outage, nodes, powerTargets),
-    [outage, nodes, powerTargets],
+  const { leadIncident, severity, cause } = useStoreSelector(
+    state => selectOutageSummary(state, hostId, outage),
+    (left, right) =>
+      left.leadIncident === right.leadIncident &&
+      left.severity === right.severity &&
+      shallowEqual(left.cause, right.cause),
   );
 
   function describeCause(likelyCause: OutageCause): string {

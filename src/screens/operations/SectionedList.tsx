@@ -31,6 +31,7 @@ export function SectionedList<Row>({
   );
   return (
     <List
+      tallRows
       {...slots}
       data={entries}
       keyExtractor={entry => entry.key}
