@@ -44,6 +44,12 @@ export async function openEncryptedStore({
   );
   await secrets.write(ENCRYPTION_KEY_NAME, encryptionKey, 'afterFirstUnlock');
   const store = storage.open(encryptionKey);
-  store.write(MARKER_KEY, 'true');
+  try {
+    store.write(MARKER_KEY, 'true');
+  } catch (error) {
+    // The store is still empty, and without its marker every retry would reject it.
+    storage.erase();
+    throw error;
+  }
   return store;
 }

@@ -11,6 +11,6 @@ export function doubleTapIntoDialog(opener: Locator, confirmLabel: string) {
     while (!findButton()) {
       await new Promise(requestAnimationFrame);
     }
-    findButton().click();
+    findButton()?.click();
   }, confirmLabel);
 }

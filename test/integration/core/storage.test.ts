@@ -132,3 +132,15 @@ test('a cache that outlived its pairing in storage is removed at the next launch
 
   expect(app.getState().cache.byHostId).toEqual({});
 });
+
+test('Retry recovers when the first write of a new install failed', async () => {
+  const app = await startStoredApp();
+  app.phone.storage.erase();
+  app.controls.storage.setFailures(['write']);
+  await app.killAndRelaunch();
+
+  app.controls.storage.setFailures([]);
+  await app.dispatch(loadStoredState());
+
+  expect(app.getState().session.startup).toBe('ready');
+});
