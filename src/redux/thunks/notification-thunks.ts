@@ -8,7 +8,7 @@ import {
   isHostNotificationId,
   isObsoleteNotificationId,
 } from '../../utils';
-import { selectHosts } from '../selectors/desktop-selectors';
+import { selectCache, selectHosts } from '../selectors/desktop-selectors';
 import type { StoreState, Thunk } from '../store/store-types';
 import { announceNewAlerts, showNotification } from './alert-thunks';
 
@@ -48,7 +48,10 @@ function postponeContactReminder(host: PairedHost): Thunk<Promise<void>> {
     getState,
     { phone: { notifications, clock, device }, i18n },
   ) => {
-    const contactTimeMs = Date.parse(host.lastSeenAt ?? host.pairedAt);
+    // A desktop with a lapsed licence is seen but sends no alerts, so only a sync counts.
+    const contactTimeMs =
+      selectCache(getState(), host.id).syncedAtMs ??
+      Date.parse(host.lastSeenAt ?? host.pairedAt);
     const dueAtMs = contactTimeMs + CONTACT_REMINDER_DELAY_MS;
     if (dueAtMs <= clock.getWallTimeMs()) {
       return;

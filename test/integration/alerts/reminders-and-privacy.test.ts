@@ -43,6 +43,15 @@ describe('the contact reminder', () => {
     expect(app.listScheduled()).toHaveLength(1);
   });
 
+  test('is not postponed by a desktop whose licence has lapsed', async () => {
+    const { app, advanceHours } = await startAppWithSharedClock();
+    app.server.setFaults({ licenceLapsed: true });
+    advanceHours(25);
+    await app.pollAndAnnounce();
+    advanceHours(2);
+    expect(app.listDisplayed()).toHaveLength(1);
+  });
+
   test('is withdrawn when contact returns', async () => {
     const { app, advanceHours } = await startAppWithSharedClock();
     advanceHours(27);
