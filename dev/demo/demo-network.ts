@@ -8,9 +8,9 @@ import { DESKTOP_PORT, type RunningFirm } from './start-firm';
 const PHONE_HOST_OCTET = 174;
 
 /** A loopback port; `refused` for a closed port on a running host; `silent` for no host. */
-export type AddressResolution = number | 'refused' | 'silent';
+type AddressResolution = number | 'refused' | 'silent';
 
-export interface PhoneLocation {
+interface PhoneLocation {
   /** The site whose Wi-Fi the phone is on, or null when it is at none of them. */
   siteId: string | null;
   isMeshOn: boolean;

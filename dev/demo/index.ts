@@ -1,6 +1,2 @@
-export type {
-  AddressResolution,
-  DemoSite,
-  PhoneLocation,
-} from './demo-network';
+export type { DemoSite } from './demo-network';
 export { startDemo, type Demo, type DemoOptions } from './start-demo';

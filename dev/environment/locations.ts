@@ -3,7 +3,7 @@ import type { DemoSite } from '../demo';
 
 type Address = Pick<InterfaceAddress, 'address' | 'prefixLength'>;
 
-export interface NetworkLocation {
+interface NetworkLocation {
   id: string;
   name: string;
   transport: 'wifi' | 'cellular' | 'none';

@@ -42,7 +42,6 @@ export * from './layout/BannerArea';
 export * from './layout/Column';
 export * from './layout/Concealable';
 export * from './layout/Divider';
-export * from './layout/FixedBody';
 export * from './layout/FormBody';
 export * from './layout/List';
 export * from './layout/Row';

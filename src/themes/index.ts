@@ -1,6 +1,6 @@
 export { motion, radii, sizes, spacing, type SpacingStep } from './metrics';
 export { useNavigationTheme } from './navigation-theme';
-export { darkTheme, lightTheme, type StatusTone, type Theme } from './palettes';
+export { darkTheme, type StatusTone, type Theme } from './palettes';
 export { getTerminalColors } from './terminal-colors';
 export { createThemedStyles } from './themed-styles';
 export {

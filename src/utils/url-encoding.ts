@@ -4,7 +4,7 @@ import { URL_SCHEME } from '../constants';
 // Far above the longest link that Lanward or a desktop writes.
 const MAX_APP_URL_LENGTH = 4096;
 
-export interface AppUrl {
+interface AppUrl {
   /** The part after `lanward://`, such as `pair`. */
   action: string;
   query: ReadonlyMap<string, string>;

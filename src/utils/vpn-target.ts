@@ -7,8 +7,7 @@ export type VpnTarget =
   | { kind: 'link'; url: string }
   | { kind: 'systemSettings' };
 
-export type VpnInputError =
-  'emptyName' | 'tooLong' | 'notALink' | 'unsupportedScheme';
+type VpnInputError = 'emptyName' | 'tooLong' | 'notALink' | 'unsupportedScheme';
 
 // Several times the length of an automation app's webhook link.
 export const MAX_VPN_INPUT_LENGTH = 1000;

@@ -7,17 +7,12 @@ export {
   formatRecoveryAlert,
   MAX_CHECK_COUNT,
 } from './logic/monitor';
-export {
-  ALL_PERMISSIONS,
-  type DesktopFaults,
-  type DesktopOptions,
-} from './logic/options';
+export { ALL_PERMISSIONS } from './logic/options';
 export type { PairingOffer } from './logic/pairing';
 export { summarizePlace } from './logic/places';
 export type { LogEntry } from './logic/state';
 export { createSeededRandom, type Random } from './random';
 export {
-  NO_FAULTS,
   startDesktopServer,
   type DesktopServer,
   type DesktopServerOptions,

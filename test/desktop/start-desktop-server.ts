@@ -22,7 +22,7 @@ const ROUTES: readonly Route[] = ['lan', 'mesh'];
 
 export type Faults = DesktopFaults & TransportFaults;
 
-export const NO_FAULTS: Readonly<Faults> = {
+const NO_FAULTS: Readonly<Faults> = {
   ...NO_DESKTOP_FAULTS,
   ...NO_TRANSPORT_FAULTS,
 };

@@ -16,7 +16,7 @@ export { DEMO_SSH_LOGIN };
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
-export type DemoExecHandler = (request: {
+type DemoExecHandler = (request: {
   command: string;
   stdin: string;
 }) => DemoExecResult | Promise<DemoExecResult>;

@@ -14,7 +14,7 @@ interface ScreenFrameProps {
   toolbar?: ReactNode;
   /** Pinned at the bottom, under the keyboard. A form's button belongs in its `FormBody`. */
   footer?: ReactNode;
-  /** One `ScrollBody`, `FormBody`, `FixedBody` or `List`, and any dialogs. */
+  /** One `ScrollBody`, `FormBody` or `List`, and any dialogs. */
   children: ReactNode;
 }
 

@@ -3,7 +3,7 @@ import type { Failure, Route } from '../../types';
 import { isHostDataReset } from './pairings-slice';
 import type { ClockReading } from './session-slice';
 
-export interface Connection {
+interface Connection {
   /** The route of the last complete refresh; null after a failed one. */
   route: Route | null;
   /** Why the last refresh failed. */

@@ -22,7 +22,7 @@ import type { StoreState } from '../store/store-types';
 import { selectNowMs } from './session-selectors';
 
 /** A state in which none of a desktop's data may be shown. */
-export type DesktopBlock = Extract<
+type DesktopBlock = Extract<
   Failure,
   'revoked' | 'keyMissing' | 'pinMismatch' | 'licenceInactive'
 >;

@@ -7,7 +7,7 @@ import type { Thunk } from '../store/store-types';
 import { requestCommand } from './command-thunks';
 import { readList } from './read-thunks';
 
-export type QuestionResult =
+type QuestionResult =
   | CommandOutcome
   | { status: 'needsConsent'; provider: string }
   | { status: 'providerUnknown' };

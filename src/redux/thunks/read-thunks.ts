@@ -42,7 +42,7 @@ export function applyEnvelope(
   };
 }
 
-export interface ListRead {
+interface ListRead {
   host: PairedHost;
   path: string;
   list: EnvelopeList;

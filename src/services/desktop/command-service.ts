@@ -48,7 +48,7 @@ export interface CommandResult {
   envelope?: Envelope;
 }
 
-export interface CommandDelivery {
+interface CommandDelivery {
   client: DesktopClient;
   clock: Clock;
   record: CommandRecord;

@@ -47,7 +47,7 @@ export interface DesktopClient {
   abortRequests(): void;
 }
 
-export interface DesktopClientOptions {
+interface DesktopClientOptions {
   phone: Phone;
   pinLeases: PinLeases;
   sendHttp: SendHttp;

@@ -9,7 +9,7 @@ import type { DesktopClient } from './desktop-client';
 
 const FIRST_RETRY_DELAY_MS = SECOND_MS;
 
-export interface LiveFeedHandlers {
+interface LiveFeedHandlers {
   onConnect(): void;
   onEnvelope(envelope: Envelope): void;
   /** Called only for a socket that had connected. */

@@ -3,7 +3,7 @@ import type { PairedHost } from '../../types';
 /** `named` text can name a client, node or desktop; `redacted` text cannot. */
 type Visibility = 'named' | 'redacted';
 
-export type NotificationKind = 'alert' | 'reminder';
+type NotificationKind = 'alert' | 'reminder';
 
 /**
  * An id tells whose notification it is and what it reveals. So the phone's own list is enough to

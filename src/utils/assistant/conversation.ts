@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { ANSWER_TIMEOUT_MS, MAX_QUESTION_LENGTH } from '../../constants';
 import type { AiMessage } from '../../types';
 
-export type AnswerState = 'idle' | 'awaited' | 'growing' | 'overdue';
+type AnswerState = 'idle' | 'awaited' | 'growing' | 'overdue';
 
 /** Newest first. A message without a time stays next to the one listed before it. */
 export function sortConversation(messages: readonly AiMessage[]): AiMessage[] {

@@ -20,7 +20,7 @@ interface PowerScope {
   nodeIds: string[];
 }
 
-export interface PowerPreview extends PowerScope {
+interface PowerPreview extends PowerScope {
   /** The nodes that are reached through `nodeIds`. */
   nodesBehind: FleetNode[];
   /** What is lost that the app needs in order to restore power. */

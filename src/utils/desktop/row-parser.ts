@@ -4,7 +4,7 @@ import { getRowIndex } from '../row-index';
 
 type Fields = Record<string, unknown>;
 
-export type FieldSchemas<Row> = {
+type FieldSchemas<Row> = {
   [Field in keyof Row]: v.GenericSchema<unknown, Row[Field]>;
 };
 

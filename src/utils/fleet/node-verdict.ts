@@ -2,8 +2,7 @@ import type { FleetNode, NodeStatus } from '../../types';
 import { getNodeStatus } from '../node-status';
 
 /** `reportedDown`: the desktop calls the node down for a reason other than failed checks. */
-export type NodeVerdict =
-  NodeStatus | 'checksExpired' | 'reportedDown' | 'viaMesh';
+type NodeVerdict = NodeStatus | 'checksExpired' | 'reportedDown' | 'viaMesh';
 
 export function getNodeVerdict(
   node: FleetNode,

@@ -1,7 +1,7 @@
 import type { AttentionItem, CommandRecord } from '../../types';
 import { findRow } from '../row-index';
 
-export type ApprovalState =
+type ApprovalState =
   | 'pending'
   | 'expired'
   | 'settledElsewhere'

@@ -4,7 +4,7 @@ import { groupByKey } from '../arrays';
 import { isCheckExpired } from '../node-status';
 import { findRow } from '../row-index';
 
-export interface PowerGroup {
+interface PowerGroup {
   place: Place | undefined;
   targets: PowerTarget[];
 }

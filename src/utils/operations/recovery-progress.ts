@@ -7,7 +7,7 @@ import type {
 } from '../../types';
 import { getStatusHealth } from '../node-status';
 
-export type RecoveryStage =
+type RecoveryStage =
   | 'unconfirmed'
   | 'waitingForDown'
   | 'neverDown'

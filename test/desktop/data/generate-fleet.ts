@@ -57,7 +57,7 @@ const ALERT_ENDINGS = [
   'has a certificate that expires in 14 days. Automatic renewal failed twice.',
 ];
 
-export interface FleetOptions {
+interface FleetOptions {
   nodeCount: number;
   /** Default: one place per 100 nodes. */
   placeCount?: number;
@@ -69,7 +69,7 @@ export interface FleetOptions {
   now?: number;
 }
 
-export interface GeneratedFleet {
+interface GeneratedFleet {
   nodes: WireNode[];
   places: WirePlace[];
   incidents: WireIncident[];

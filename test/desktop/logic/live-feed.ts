@@ -9,7 +9,7 @@ import type { DesktopState, FrameHandlers, Subscriber } from './state';
 const HEARTBEAT_INTERVAL_MS = 10_000;
 
 /** `status` is 101 when the subscription was accepted. */
-export interface Subscription extends DesktopReply {
+interface Subscription extends DesktopReply {
   unsubscribe(): void;
 }
 

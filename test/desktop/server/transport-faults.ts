@@ -59,7 +59,7 @@ export type OneShotFault = { path?: string } & (
   | { kind: 'holdReply'; waitForRelease(): Promise<void> }
 );
 
-export interface HeldReply {
+interface HeldReply {
   /** Resolves once the desktop has computed the reply. */
   held: Promise<void>;
   release(): void;

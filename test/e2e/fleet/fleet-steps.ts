@@ -13,7 +13,7 @@ export { getButton, getVisibleText } from '../support/locators';
 const ROW_LABEL = /^[^,]+, (OK|Warning|Down|Unknown|Monitor stopped)(,|$)/;
 
 /** Three places that are ok, down and warning. `harbour-gw` went down 12 minutes ago. */
-export function buildSmallFleet() {
+function buildSmallFleet() {
   return {
     places: [
       buildPlace({ id: 'studio', name: 'Studio' }),

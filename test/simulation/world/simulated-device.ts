@@ -40,8 +40,6 @@ export interface StorageAccess {
   hasFailed: boolean;
 }
 
-export type SimulatedDevice = ReturnType<typeof createSimulatedDevice>;
-
 /** A phone whose system calls take time and can fail, and whose app can be killed between any two. */
 export function createSimulatedDevice(
   context: ScheduleContext,
