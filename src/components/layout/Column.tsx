@@ -6,7 +6,7 @@ interface ColumnProps {
   gap?: SpacingStep;
   align?: 'center' | 'flex-start' | 'flex-end';
   justify?: 'center' | 'flex-end' | 'space-between';
-  /** Takes the remaining width of a `Row`, or the remaining height of a `FixedBody`. */
+  /** Takes the remaining width of a `Row`, or the remaining height of a `Screen`. */
   fill?: boolean;
   /** Takes the spare height of a scrolling body, and never less than its content needs. */
   grow?: boolean;

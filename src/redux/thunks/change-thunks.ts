@@ -4,26 +4,14 @@ import type { Thunk } from '../store/store-types';
 import { applyEnvelope } from './read-thunks';
 import { refreshDesktop } from './refresh-thunks';
 
-function isHeartbeat({
-  nodes,
-  places,
-  incidents,
-  attention,
-  power,
-  aiMessages,
-  messages,
-  removed,
-}: Envelope): boolean {
-  return ![
-    nodes,
-    places,
-    incidents,
-    attention,
-    power,
-    aiMessages,
-    messages,
-    ...Object.values(removed),
-  ].some(Boolean);
+function isHeartbeat(envelope: Envelope): boolean {
+  const fields = [
+    ...Object.values(envelope),
+    ...Object.values(envelope.removed),
+  ];
+  return fields.every(
+    field => field === envelope.permissions || !Array.isArray(field),
+  );
 }
 
 /** Applies a live frame or a command's reply, and refreshes if it shows that data was missed. */
