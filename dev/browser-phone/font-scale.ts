@@ -35,7 +35,10 @@ export function emulateFontScale(): void {
     for (const text of document.querySelectorAll<HTMLElement>('[dir=auto]')) {
       if (text.matches(FIXED_TEXT_SELECTOR)) {
         setTextScale(text, 1);
-      } else if (getComputedStyle(text).whiteSpace === 'nowrap') {
+      } else if (
+        text.closest('[role=banner]') ||
+        getComputedStyle(text).whiteSpace === 'nowrap'
+      ) {
         setTextScale(text, Math.min(fontScale, MAX_BAR_FONT_SCALE));
       }
     }

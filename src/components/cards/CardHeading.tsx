@@ -22,7 +22,7 @@ export function CardHeading({
   return (
     <View style={styles.heading}>
       <View style={styles.titleLine}>
-        <View style={isLargeText ? styles.wideTitle : styles.title}>
+        <View style={isLargeText && badge ? styles.wideTitle : styles.title}>
           <Text variant="title" role="heading">
             {title}
           </Text>

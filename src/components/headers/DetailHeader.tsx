@@ -23,7 +23,7 @@ export function DetailHeader({
 }: DetailHeaderProps) {
   const { t } = useTranslation();
   return (
-    <View style={styles.header}>
+    <View role="banner" style={styles.header}>
       <View style={styles.slot}>
         {onBack && (
           <IconButton
@@ -36,6 +36,8 @@ export function DetailHeader({
       <View style={styles.titles}>
         <Text
           {...BAR_TEXT_PROPS}
+          // The title may be the only place where a screen shows a long name.
+          numberOfLines={2}
           variant="heading"
           role="heading"
           align="center"

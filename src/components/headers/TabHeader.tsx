@@ -45,7 +45,7 @@ export function TabHeader({
   );
 
   return (
-    <View style={styles.header}>
+    <View role="banner" style={styles.header}>
       <View style={styles.content}>
         <Surface label={label} onPress={onSwitchDesktop} style={styles.desktop}>
           <Avatar
@@ -63,7 +63,9 @@ export function TabHeader({
               )}
             </Row>
             <Row gap="sm">
-              <Caption {...BAR_TEXT_PROPS}>{subtitle}</Caption>
+              <Caption {...BAR_TEXT_PROPS} numberOfLines={2}>
+                {subtitle}
+              </Caption>
               <SyncIndicator isSyncing={isSyncing} />
             </Row>
           </Column>

@@ -1,11 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createThemedStyles, spacing } from '../../themes';
 import { CONTENT_COLUMN_STYLE } from './body-layout';
 
-/** Takes at most 30% of a screen. Banners that need more scroll above a line. */
+/** Takes a limited share of a screen's height. Banners that need more scroll above a line. */
 export function BannerArea({ children }: { children: ReactNode }) {
   const styles = useStyles();
+  const { height: windowHeight, width: windowWidth } = useWindowDimensions();
   const [areaHeight, setAreaHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
   // The tolerance exceeds the line's width, so that drawing the line cannot keep it drawn.
@@ -18,7 +19,11 @@ export function BannerArea({ children }: { children: ReactNode }) {
       persistentScrollbar
       onLayout={event => setAreaHeight(event.nativeEvent.layout.height)}
       onContentSizeChange={(_width, height) => setContentHeight(height)}
-      style={[styles.area, isOverflowing && styles.overflowing]}
+      style={[
+        styles.area,
+        windowWidth > windowHeight && styles.landscape,
+        isOverflowing && styles.overflowing,
+      ]}
       contentContainerStyle={styles.content}
     >
       {/* The gap after this view is the top padding, so banners that render nothing have no height. */}
@@ -30,6 +35,7 @@ export function BannerArea({ children }: { children: ReactNode }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   area: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
+  landscape: { maxHeight: '23%' },
   overflowing: { borderBottomColor: colors.divider, borderBottomWidth: 1 },
   content: { ...CONTENT_COLUMN_STYLE, gap: spacing.md },
 }));

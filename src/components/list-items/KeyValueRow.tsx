@@ -48,7 +48,7 @@ function CopyableRow({ onCopy, ...pair }: KeyValueProps & CopyProps) {
   );
 }
 
-function KeyValuePair({ label, value, mono, tone }: KeyValueProps) {
+export function KeyValuePair({ label, value, mono, tone }: KeyValueProps) {
   return (
     <View style={styles.pair}>
       <Text tone="secondary">{label}</Text>

@@ -27,8 +27,7 @@ export function OptionRow({
       onPress={onPress}
     >
       <Row>
-        <RowLabel {...labelProps} />
-        {badge && <Badge {...badge} />}
+        <RowLabel {...labelProps}>{badge && <Badge {...badge} />}</RowLabel>
         <Icon
           icon={isSelected ? CircleCheck : Circle}
           size="large"

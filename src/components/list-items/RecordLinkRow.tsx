@@ -3,9 +3,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../themes';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../graphics/Icon';
-import { Column } from '../layout/Column';
 import { joinLabels } from '../texts/join-labels';
-import { Text } from '../texts/Text';
+import { KeyValuePair } from './KeyValueRow';
 
 interface RecordLinkRowProps {
   label: string;
@@ -21,15 +20,17 @@ export function RecordLinkRow({ label, value, onPress }: RecordLinkRowProps) {
       onPress={onPress}
       style={styles.row}
     >
-      <Text tone="secondary">{label}</Text>
-      <Column fill>
-        <Text align="right">{value}</Text>
-      </Column>
+      <KeyValuePair label={label} value={value} />
       <Icon icon={ChevronRight} size="small" tone="secondary" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'center', flexDirection: 'row', gap: spacing.xs },
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingVertical: 6,
+  },
 });

@@ -22,7 +22,8 @@ export function RowLabel({
   icon,
   leading,
   destructive,
-}: RowLabelProps) {
+  children,
+}: RowLabelProps & { children?: ReactNode }) {
   const tone = destructive ? 'danger' : 'primary';
   return (
     <View style={styles.label}>
@@ -32,6 +33,7 @@ export function RowLabel({
           {label}
         </Text>
         <Caption>{description}</Caption>
+        {children ? <View style={styles.lastLine}>{children}</View> : null}
       </View>
     </View>
   );
@@ -46,4 +48,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.settingsRow,
   },
   texts: { flex: 1, paddingVertical: spacing.sm },
+  lastLine: { flexDirection: 'row', paddingTop: spacing.xs },
 });

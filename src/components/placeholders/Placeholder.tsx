@@ -4,7 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing, type StatusTone } from '../../themes';
+import { sizes, spacing, useIsLargeText, type StatusTone } from '../../themes';
 import { Button, type ButtonProps } from '../buttons/Button';
 import { BrandMark } from '../graphics/BrandMark';
 import { IconDisc } from '../graphics/IconDisc';
@@ -47,12 +47,13 @@ export function Placeholder({
   children,
   ...pictureProps
 }: PlaceholderProps) {
+  const isLargeText = useIsLargeText();
   const { fontScale, height } = useWindowDimensions();
   const isPictureShown =
     !(pictureProps.kind in DEFAULT_PICTURES) ||
     height >= MIN_HEIGHT_FOR_ICON * fontScale;
   return (
-    <View style={styles.placeholder}>
+    <View style={[styles.placeholder, !isLargeText && styles.inset]}>
       {isPictureShown && (
         <Row justify="center">
           <Picture {...pictureProps} />
@@ -109,9 +110,9 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     justifyContent: 'center',
     maxWidth: 420,
-    paddingHorizontal: sizes.formGutter - sizes.gutter,
     paddingVertical: spacing.lg,
     width: '100%',
   },
+  inset: { paddingHorizontal: sizes.formGutter - sizes.gutter },
   actions: { gap: spacing.lg, paddingTop: spacing.md },
 });

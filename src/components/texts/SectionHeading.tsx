@@ -12,7 +12,7 @@ interface SectionHeadingProps {
 export function SectionHeading({ title, trailing }: SectionHeadingProps) {
   return (
     <View style={styles.heading}>
-      <Row justify="space-between">
+      <Row justify="space-between" wrap>
         <Text variant="heading" role="heading">
           {title}
         </Text>
@@ -25,5 +25,5 @@ export function SectionHeading({ title, trailing }: SectionHeadingProps) {
 const styles = StyleSheet.create({
   heading: { paddingTop: spacing.xs },
   // A button's touch target extends into the gaps instead of adding to the height.
-  trailing: { marginVertical: -spacing.md, maxWidth: '60%' },
+  trailing: { marginVertical: -spacing.md, maxWidth: '100%' },
 });

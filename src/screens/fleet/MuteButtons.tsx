@@ -73,7 +73,6 @@ export function MuteButtons({
   if (!isAvailable) {
     return children;
   }
-  const isPlace = placeId !== undefined;
   const mutedCount = nodes.filter(node => isNodeMuted(node, nowMs)).length;
   return (
     <>
@@ -81,7 +80,7 @@ export function MuteButtons({
         {children}
         {mutedCount < nodes.length && (
           <Button
-            compact={isPlace}
+            compact
             variant="secondary"
             icon={BellOff}
             label={t('commands.mute.verb')}
@@ -91,7 +90,7 @@ export function MuteButtons({
         )}
         {mutedCount > 0 && (
           <CommandButton
-            compact={isPlace}
+            compact
             variant="secondary"
             icon={Bell}
             command={unmuteCommand}

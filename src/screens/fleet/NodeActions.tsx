@@ -1,5 +1,6 @@
 import { ButtonRow } from '../../components';
-import { useCommand } from '../../hooks';
+import { useCommand, useStoreSelector } from '../../hooks';
+import { selectHasPermission } from '../../redux';
 import type { FleetNode } from '../../types';
 import { AskAboutButton } from '../assistant/AskAboutButton';
 import { CommandButton } from '../commands/CommandButton';
@@ -16,9 +17,12 @@ export function NodeActions({
   const target = { hostId, nodeId: node.id };
   const rebootCommand = { ...target, kind: 'reboot' } as const;
   const powerCycleCommand = { ...target, kind: 'powerCycle' } as const;
-  // `ButtonRow` would keep a column for a `CommandButton` that renders nothing.
+  // `ButtonRow` would keep a column for a button that renders nothing.
   const canReboot = useCommand(rebootCommand).isAvailable;
   const canPowerCycle = useCommand(powerCycleCommand).isAvailable;
+  const canAsk = useStoreSelector(state =>
+    selectHasPermission(state, hostId, 'ai'),
+  );
   return (
     <>
       <OpenShellButton {...target} />
@@ -32,8 +36,9 @@ export function NodeActions({
           )}
         </ButtonRow>
       )}
-      <MuteButtons hostId={hostId} name={node.name} nodes={[node]} />
-      <AskAboutButton {...target} />
+      <MuteButtons hostId={hostId} name={node.name} nodes={[node]}>
+        {canAsk && <AskAboutButton {...target} />}
+      </MuteButtons>
     </>
   );
 }

@@ -48,7 +48,7 @@ export function TerminalHeader({
   }
 
   return (
-    <View style={styles.header}>
+    <View role="banner" style={styles.header}>
       <IconButton
         label={t('common.back')}
         icon={ChevronLeft}

@@ -1,10 +1,17 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-/** Describes each serious or critical violation that axe finds on `page`. */
-export async function listSeriousViolations(page: Page): Promise<string[]> {
+/**
+ * Describes each serious or critical violation that axe finds on `page`.
+ * `skipFrames` leaves out the terminal's page, and saves opening a second page for each call.
+ */
+export async function listSeriousViolations(
+  page: Page,
+  { skipFrames = false } = {},
+): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'] })
+    .setLegacyMode(skipFrames)
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -1,5 +1,10 @@
 import type { Tour, TourSection } from './tour';
 
+async function fillPowerDialog({ t, pressButton, fillField }: Tour) {
+  await pressButton(t('commands.powerCycle.verb'));
+  await fillField(t('commands.typeName', { name: 'harbour-gw' }), 'harbour-gw');
+}
+
 async function visitOutage(tour: Tour) {
   const { app, t, getText, pressButton, selectTab, goBack, visitStop } = tour;
   const outageTitle = t('incidents.outage.title', { name: 'harbour-gw' });
@@ -25,11 +30,7 @@ async function visitOutage(tour: Tour) {
   await visitStop('fleet', tour.getControl('button', 'harbour-gw'));
   await pressButton('harbour-gw');
   await visitStop('node', getText(t('fleet.checks.typical')));
-  await pressButton(t('commands.powerCycle.verb'));
-  await tour.fillField(
-    t('commands.typeName', { name: 'harbour-gw' }),
-    'harbour-gw',
-  );
+  await fillPowerDialog(tour);
   await visitStop(
     'power-dialog',
     tour.getConfirmButton(t('commands.powerCycle.verb')),
@@ -43,6 +44,11 @@ async function visitOutage(tour: Tour) {
   await visitStop('places', tour.getControl('button', 'Harbour Dental'));
   await pressButton('Harbour Dental');
   await visitStop('place', getText(t('fleet.section.issues')));
+
+  await pressButton('harbour-gw');
+  await fillPowerDialog(tour);
+  await pressButton(t('commands.powerCycle.verb'));
+  await visitStop('recovery', getText(t('operations.recovery.step.wasDown')));
 }
 
 async function visitOperations(tour: Tour) {

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../desktop';
 import type { Tour, TourSection } from './tour';
 
 async function visitShell(tour: Tour) {
-  const { page, t, getText, pressButton, fillField, visitStop } = tour;
+  const { page, app, t, getText, pressButton, fillField, visitStop } = tour;
   const name = 'studio-nas';
   const terminalRows = page
     .getByTitle(t('terminal.output'))
@@ -40,6 +40,12 @@ async function visitShell(tour: Tour) {
   await visitStop('helper', getText(t('helper.overview.uptime')));
   await pressButton('backup.service');
   await visitStop('helper-log', getText(t('helper.log.title')));
+  await tour.closeModal();
+  await tour.goBack();
+
+  app.ssh.changeHostKey();
+  await pressButton(t('shell.connectNamed', { name }));
+  await visitStop('changed-key', getText(t('shell.changedKey.reason')));
 }
 
 async function visitSettings(tour: Tour) {

@@ -20,17 +20,24 @@ async function visitEmptyStates(tour: Tour) {
   await visitStop('no-site', getText(t('onSite.unknownSite.noMatch')));
 }
 
-async function visitFailureStates(tour: Tour) {
+async function applyFaults(app, faults) {
+  app.server.setFaults(faults);
+  await app.dispatch('refreshAllDesktops');
+}
+
+async function visitOfflineStates(tour: Tour) {
   const { app, t, getText, pressButton, selectTab, visitStop } = tour;
-  async function applyFaults(faults) {
-    app.server.setFaults(faults);
-    await app.dispatch('refreshAllDesktops');
-  }
   await getText('mill-nas').waitFor();
 
-  await applyFaults({ offline: true });
+  await applyFaults(app, { offline: true });
   await visitStop('offline', getText(t('desktop.connectVpn')));
+  await pressButton('design-imac');
+  await visitStop('stale-node', getText(t('fleet.node.notConnected')));
+  await tour.goBack();
   await selectTab(t('common.tab.operations'));
+  await pressButton(t('operations.power.title'));
+  await visitStop('stale-power', getText('Server UPS'));
+  await tour.goBack();
   await pressButton(t('commands.approve.verb'));
   await getText(t('commands.approval.target')).waitFor();
   await pressButton(t('commands.approve.verb'));
@@ -39,20 +46,26 @@ async function visitFailureStates(tour: Tour) {
   await app.dispatch('settingsChanged', { vpnShortcutName: 'Mesh' });
   await selectTab(t('common.tab.incidents'));
   await visitStop('three-banners', getText(t('desktop.unsaved.title')));
-  await app.phone.storage.setFailures([]);
-  await app.dispatch('flushStorage');
-  await pressButton(t('commands.notice.dismiss'));
+  // The banners must leave the list within reach.
+  await pressButton('Volume 91% full');
+  await visitStop('stale-incident', getText(t('incidents.timeline.title')));
+}
 
-  await applyFaults({ offline: false, licenceLapsed: true });
+async function visitBlockedStates(tour: Tour) {
+  const { app, t, getText, pressButton, visitStop } = tour;
+  await getText('mill-nas').waitFor();
+
+  await applyFaults(app, { licenceLapsed: true });
   await visitStop('no-licence', getText(t('failure.licenceInactive.advice')));
-  await applyFaults({ licenceLapsed: false, otherCertificate: true });
+  await applyFaults(app, { licenceLapsed: false, otherCertificate: true });
   await visitStop('wrong-pin', getText(t('desktop.pinMismatchAdvice')));
 
   app.desktop.revokeDevice();
-  await applyFaults({ otherCertificate: false });
+  await applyFaults(app, { otherCertificate: false });
   await visitStop('revoked', getText(t('failure.revoked.advice')));
-  app.server.setFaults({ forbidReads: true });
+  app.server.setFaults({ forbidReads: true, replyDelayMs: 2000 });
   await app.pairDesktop();
+  await visitStop('loading', getText('Studio Mac'));
   await visitStop('never-loaded', getText(t('failure.forbidden.advice')));
 
   await app.phone.storage.setFailures(['open']);
@@ -113,7 +126,8 @@ export const STATE_SECTIONS: TourSection[] = [
     options: { paired: true, fleet: {} },
     run: visitEmptyStates,
   },
-  { name: 'failures', options: { paired: true }, run: visitFailureStates },
+  { name: 'offline', options: { paired: true }, run: visitOfflineStates },
+  { name: 'blocked', options: { paired: true }, run: visitBlockedStates },
   {
     name: 'large fleet',
     options: { paired: true, fleet: buildLargeFleet() },

@@ -29,7 +29,7 @@ for (const { width, height, theme, language, fontScale } of VARIANTS) {
           });
           const problems = [
             ...(await page.evaluate(listLayoutProblems, hasLongNames)),
-            ...(await listSeriousViolations(page)),
+            ...(await listSeriousViolations(page, { skipFrames: true })),
           ];
           expect.soft(problems, stopName).toEqual([]);
         }

@@ -23,6 +23,10 @@ async function visitPairing(tour: Tour) {
   await app.restartApp();
   await app.phone.links.deliverUrl(link);
   await visitStop('pairing-link', getText(t('pairing.link.title')));
+  await pressButton(t('pairing.pair'));
+  await visitStop('lock-offer', getText(t('lock.offer.title')));
+  await pressButton(t('common.notNow'));
+  await visitStop('alerts-offer', getText(t('alerts.offer.title')));
 }
 
 async function visitNetworkTools(tour: Tour) {
