@@ -102,6 +102,14 @@ async function openPage(
     );
   }
 
+  /** Saves pending changes, then starts a new app process on the same storage and keychain. */
+  async function restartApp() {
+    await store.dispatch('flushStorage');
+    await frame.evaluate(() => window.previewApp!.closeDatabase());
+    await frame.goto(`${url}/app.html`);
+    await waitForApp(frame);
+  }
+
   if (options.paired || options.settings) {
     await store.dispatch('settingsChanged', {
       ...(options.paired && PAIRED_SETTINGS),
@@ -110,6 +118,9 @@ async function openPage(
   }
   if (options.paired) {
     await pairDesktop();
+  } else if (options.settings?.answeredPrompts?.includes('welcome')) {
+    // The app chooses its first screen only at launch.
+    await restartApp();
   }
 
   return {
@@ -118,13 +129,7 @@ async function openPage(
     frame,
     phone: await createPhoneRemote(frame),
     pairDesktop,
-    /** Saves pending changes, then starts a new app process on the same storage and keychain. */
-    async restartApp() {
-      await store.dispatch('flushStorage');
-      await frame.evaluate(() => window.previewApp!.closeDatabase());
-      await frame.goto(`${url}/app.html`);
-      await waitForApp(frame);
-    },
+    restartApp,
   };
 }
 
