@@ -28,6 +28,7 @@ for (const [name, expectedButton] of [
     openApp,
   }) => {
     const app = await openApp({ paired: true });
+    await page.getByText(/^Live over/).waitFor();
     await app.phone.permissions.setLocalNetworkAllowed(false);
     await (name === 'On Site' ? openOnSite(page) : openTool(page, name));
     await expect(
