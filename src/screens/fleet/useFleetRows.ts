@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useStoreSelector } from '../../hooks';
 import {
   selectAreChecksExpired,
@@ -23,6 +23,9 @@ export interface FleetView {
 
 export type FleetRow = FleetNode | PlaceSummary;
 
+// Eight rows fill the tallest phone under the summary and the segments.
+const FIRST_PAINT_ROW_COUNT = 8;
+
 /** The sorted and filtered rows of the selected segment. */
 export function useFleetRows(
   hostId: string,
@@ -41,7 +44,7 @@ export function useFleetRows(
     segment === 'places' ? selectPlaceSummaries(state, hostId) : null,
   );
 
-  return useMemo(() => {
+  const rows = useMemo(() => {
     return placeSummaries
       ? filterPlaceSummaries(placeSummaries, health, query)
       : searchNodes(
@@ -50,4 +53,8 @@ export function useFleetRows(
           query,
         );
   }, [areChecksExpired, health, nodes, placeSummaries, places, query]);
+
+  // The list keeps its window of about three screens, and would mount all of it before painting.
+  const isSwitchingSegment = useDeferredValue(segment) !== segment;
+  return isSwitchingSegment ? rows.slice(0, FIRST_PAINT_ROW_COUNT) : rows;
 }
