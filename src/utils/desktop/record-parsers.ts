@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { MAX_NAME_LENGTH } from '../../constants';
 import type {
   AiMessage,
   AlertMessage,
@@ -12,11 +13,11 @@ import type {
   TableRows,
   TimelineEntry,
 } from '../../types';
+import { truncateText } from '../text-truncation';
 import {
   idSchema,
   isoTimeSchema,
   longTextSchema,
-  nameSchema,
   portSchema,
 } from './field-schemas';
 import { createRowParser, type RowParser } from './row-parser';
@@ -52,13 +53,32 @@ function createReadingSchema(maxValue = Number.MAX_SAFE_INTEGER) {
   );
 }
 
+/** Trimmed and truncated; null when `value` is blank or not a string. */
+function repairName(value: unknown): string | null {
+  return (
+    (typeof value === 'string' &&
+      truncateText(value.trim(), MAX_NAME_LENGTH)) ||
+    null
+  );
+}
+
+// A name that needs no repair costs one predicate; the fallback repairs the others.
+const intactName = v.custom<string>(
+  value => value !== null && value === repairName(value),
+);
+
 const optionalId = fallBackToNull(idSchema);
-const optionalName = fallBackToNull(v.pipe(nameSchema, v.nonEmpty()));
+const optionalName = v.fallback(v.nullable(intactName), input =>
+  repairName(input?.value),
+);
 const optionalTime = fallBackToNull(isoTimeSchema);
 const optionalFlag = fallBackToNull(v.boolean());
 const flag = v.fallback(v.boolean(), false);
 // Never empty, so that a name to type for a power action is never the empty string.
-const displayName = v.fallback(v.pipe(nameSchema, v.trim(), v.nonEmpty()), '?');
+const displayName = v.fallback(
+  intactName,
+  input => repairName(input?.value) ?? '?',
+);
 const bodyText = v.fallback(longTextSchema, '');
 const stringList = v.fallback(createListSchema(v.string()), () => []);
 const health = createEnumSchema(

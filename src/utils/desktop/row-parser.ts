@@ -26,6 +26,7 @@ export function createRowParser<Row extends object>(
   schemas: FieldSchemas<Row>,
 ): RowParser<Row> {
   const fieldNames = Object.keys(schemas) as (keyof Row & string)[];
+  const fieldParsers = fieldNames.map(name => v.safeParser(schemas[name]));
   const blankRow = Object.fromEntries(
     fieldNames.map(name => [name, undefined]),
   );
@@ -41,14 +42,21 @@ export function createRowParser<Row extends object>(
       const name = fieldNames[index]!;
       const value = (input as Fields)[name] ?? null;
       const knownValue = knownFields[name];
-      if (value === knownValue || hasSameArrayItems(value, knownValue)) {
+      if (
+        value === knownValue ||
+        (typeof value === 'object' && hasSameArrayItems(value, knownValue))
+      ) {
         continue;
       }
-      const { success, output } = v.safeParse(schemas[name], value);
+      const { success, output } = fieldParsers[index]!(value);
       if (!success) {
         return null;
       }
-      if (output !== knownValue && !hasSameArrayItems(output, knownValue)) {
+      // A fallback or a transform may give the known value back.
+      if (
+        output === value ||
+        (output !== knownValue && !hasSameArrayItems(output, knownValue))
+      ) {
         row = row === knownFields ? { ...knownFields } : row;
         row[name] = output;
       }
