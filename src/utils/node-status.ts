@@ -1,8 +1,13 @@
 import { MAX_CHECK_AGE_MS } from '../constants';
 import type { FleetNode, Health, IsoTime, NodeStatus, Place } from '../types';
-import { groupByKey } from './arrays';
 
 export type HealthCounts = Record<Health, number>;
+
+interface FleetHealth {
+  total: HealthCounts;
+  byPlaceId: ReadonlyMap<string | null, HealthCounts>;
+  areChecksExpired: boolean;
+}
 
 export interface PlaceSummary {
   place: Place;
@@ -56,15 +61,28 @@ export function isNodeMuted(node: FleetNode, nowMs: number): boolean {
   return node.mutedUntil !== null && Date.parse(node.mutedUntil) > nowMs;
 }
 
-export function countNodeHealth(
+function createEmptyCounts(): HealthCounts {
+  return { down: 0, warning: 0, unknown: 0, ok: 0 };
+}
+
+/** Counts the whole fleet and each place in one pass. */
+export function countFleetHealth(
   nodes: readonly FleetNode[],
   areChecksExpired: boolean,
-): HealthCounts {
-  const counts: HealthCounts = { down: 0, warning: 0, unknown: 0, ok: 0 };
+): FleetHealth {
+  const total = createEmptyCounts();
+  const byPlaceId = new Map<string | null, HealthCounts>();
   nodes.forEach(node => {
-    counts[getStatusHealth(getNodeStatus(node, areChecksExpired))] += 1;
+    let placeCounts = byPlaceId.get(node.placeId);
+    if (!placeCounts) {
+      placeCounts = createEmptyCounts();
+      byPlaceId.set(node.placeId, placeCounts);
+    }
+    const health = getStatusHealth(getNodeStatus(node, areChecksExpired));
+    placeCounts[health] += 1;
+    total[health] += 1;
   });
-  return counts;
+  return { total, byPlaceId, areChecksExpired };
 }
 
 /** Null when `counts` covers no node. */
@@ -85,16 +103,11 @@ export function comparePlaceSummaries(
 /** Places worst first. A place is never better than its worst node, whatever the desktop reports. */
 export function summarizePlaces(
   places: readonly Place[],
-  nodes: readonly FleetNode[],
-  areChecksExpired: boolean,
+  { byPlaceId, areChecksExpired }: FleetHealth,
 ): PlaceSummary[] {
-  const nodesByPlaceId = groupByKey(nodes, node => node.placeId);
   return places
     .map(place => {
-      const counts = countNodeHealth(
-        nodesByPlaceId.get(place.id) ?? [],
-        areChecksExpired,
-      );
+      const counts = byPlaceId.get(place.id) ?? createEmptyCounts();
       const reportedHealth = areChecksExpired ? 'unknown' : place.worstHealth;
       const nodeHealth = getWorstHealth(counts) ?? reportedHealth;
       const health =

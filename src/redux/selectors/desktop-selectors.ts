@@ -11,7 +11,7 @@ import type {
 } from '../../types';
 import {
   countAttentionByCategory,
-  countNodeHealth,
+  countFleetHealth,
   EMPTY_DESKTOP_CACHE,
   findRow,
   isCheckExpired,
@@ -119,13 +119,16 @@ export const selectPlaces = (state: StoreState, hostId: string) =>
 export const selectAreChecksExpired = (state: StoreState, hostId: string) =>
   isCheckExpired(selectCache(state, hostId).checkedAt, selectNowMs(state));
 
-export const selectHealthCounts = createSelector(
+const selectFleetHealth = createSelector(
   [selectNodes, selectAreChecksExpired],
-  countNodeHealth,
+  countFleetHealth,
 );
 
+export const selectHealthCounts = (state: StoreState, hostId: string) =>
+  selectFleetHealth(state, hostId).total;
+
 export const selectPlaceSummaries = createSelector(
-  [selectPlaces, selectNodes, selectAreChecksExpired],
+  [selectPlaces, selectFleetHealth],
   summarizePlaces,
 );
 

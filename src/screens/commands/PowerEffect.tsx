@@ -16,7 +16,7 @@ import {
 } from '../../redux';
 import type { FleetNode } from '../../types';
 import {
-  countNodeHealth,
+  countFleetHealth,
   getPowerCommandAction,
   getPowerPreview,
   type PowerCommand,
@@ -40,7 +40,7 @@ function NodesBehindRow({
       !selectIsFresh(state, hostId) || selectAreChecksExpired(state, hostId),
   );
   const downCount = useMemo(
-    () => countNodeHealth(nodes, isStatusOutdated).down,
+    () => countFleetHealth(nodes, isStatusOutdated).total.down,
     [nodes, isStatusOutdated],
   );
 

@@ -10,7 +10,7 @@ import type {
 import { groupByKey } from '../arrays';
 import {
   comparePlaceSummaries,
-  countNodeHealth,
+  countFleetHealth,
   summarizePlaces,
   type HealthCounts,
   type PlaceSummary,
@@ -44,10 +44,11 @@ export function getWidgetPlaceKey(hostId: string, placeId: string): string {
 
 function summarizeDesktop(desktop: AvailableWidgetDesktop): DesktopSummary {
   const areChecksExpired = wereChecksExpired(desktop);
+  const fleetHealth = countFleetHealth(desktop.nodes, areChecksExpired);
   return {
     desktop,
-    counts: countNodeHealth(desktop.nodes, areChecksExpired),
-    places: summarizePlaces(desktop.places, desktop.nodes, areChecksExpired),
+    counts: fleetHealth.total,
+    places: summarizePlaces(desktop.places, fleetHealth),
     incidents: desktop.incidents.filter(
       ({ state, severity }) => state !== 'resolved' && severity !== 'info',
     ),

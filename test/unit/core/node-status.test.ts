@@ -1,4 +1,5 @@
 import {
+  countFleetHealth,
   getNodeStatus,
   listAncestors,
   listDescendants,
@@ -38,7 +39,9 @@ describe('summarizePlaces', () => {
       }),
     );
 
-    const ids = summarizePlaces(places, [], false).map(({ place }) => place.id);
+    const ids = summarizePlaces(places, countFleetHealth([], false)).map(
+      ({ place }) => place.id,
+    );
 
     expect(ids).toEqual(['down0', 'warning4', 'warning1', 'unknown0', 'ok9']);
   });
@@ -48,8 +51,7 @@ describe('summarizePlaces', () => {
 
     const [summary] = summarizePlaces(
       [buildPlace({ id: 'p', worstHealth: 'ok' })],
-      [node],
-      false,
+      countFleetHealth([node], false),
     );
 
     expect(summary.health).toBe('unknown');
