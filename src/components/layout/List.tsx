@@ -32,8 +32,8 @@ interface ListProps<Item>
 
 // Twelve status rows fill the tallest phone.
 const ROWS_PER_BATCH = 12;
-// Five cards with buttons or figures fill a phone under its header.
-const TALL_ROWS_PER_BATCH = 5;
+// Three cards with buttons or figures fill a typical phone; the next batch follows at once.
+const TALL_ROWS_PER_BATCH = 3;
 // Two screens each side of the visible one; the default mounts ten each side.
 const WINDOW_SIZE = 5;
 

@@ -23,8 +23,8 @@ export interface FleetView {
 
 export type FleetRow = FleetNode | PlaceSummary;
 
-// Eight rows fill the tallest phone under the summary and the segments.
-const FIRST_PAINT_ROW_COUNT = 8;
+// Five rows fill a typical phone under the summary and the segments; the next render adds the rest.
+const FIRST_PAINT_ROW_COUNT = 5;
 
 /** The sorted and filtered rows of the selected segment. */
 export function useFleetRows(
